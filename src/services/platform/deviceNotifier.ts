@@ -1,0 +1,88 @@
+import * as Notifications from 'expo-notifications';
+import { t } from 'i18next';
+import { Platform } from 'react-native';
+
+import type { NotificationTapListener, Notifier } from './types';
+
+const CHANNEL_ID = 'reminders';
+const IOS_MAX_PENDING_COUNT = 64;
+/** Android throws above 500 alarms per app. */
+const ANDROID_MAX_PENDING_COUNT = 450;
+
+/** Creates the Android channel, or renames it to the current language. */
+async function ensureChannel(): Promise<void> {
+  if (Platform.OS !== 'android') return;
+  await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+    name: t('reminders.title'),
+    importance: Notifications.AndroidImportance.HIGH,
+  });
+}
+
+function getPatientId(notification: Notifications.Notification): string | null {
+  const patientId = notification.request.content.data?.patientId;
+  return typeof patientId === 'string' ? patientId : null;
+}
+
+async function dismissDelivered(patientId: string): Promise<void> {
+  for (const notification of await Notifications.getPresentedNotificationsAsync()) {
+    const notifiedPatientId = getPatientId(notification);
+    if (notifiedPatientId === patientId || notifiedPatientId === null) {
+      await Notifications.dismissNotificationAsync(notification.request.identifier);
+    }
+  }
+}
+
+function subscribeToTaps(listener: NotificationTapListener): () => void {
+  function handleResponse(response: Notifications.NotificationResponse): void {
+    // An uncleared response would be reported again after the app reloads.
+    Notifications.clearLastNotificationResponse();
+    listener(getPatientId(response.notification));
+  }
+
+  const launchResponse = Notifications.getLastNotificationResponse();
+  if (launchResponse) handleResponse(launchResponse);
+  const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
+  return () => subscription.remove();
+}
+
+export function createDeviceNotifier(): Notifier {
+  // Without a handler, the system drops a notification that fires while the app is open.
+  Notifications.setNotificationHandler({
+    handleNotification: async () => ({
+      shouldShowBanner: true,
+      shouldShowList: true,
+      // Android shows no banner for a silent notification.
+      shouldPlaySound: true,
+      shouldSetBadge: false,
+    }),
+  });
+
+  return {
+    maxPendingCount: Platform.OS === 'ios' ? IOS_MAX_PENDING_COUNT : ANDROID_MAX_PENDING_COUNT,
+    async requestPermission() {
+      // Android 13 shows its permission prompt only after a channel exists.
+      await ensureChannel();
+      const { granted } = await Notifications.requestPermissionsAsync({
+        ios: { allowAlert: true, allowSound: true },
+      });
+      return granted ? 'granted' : 'denied';
+    },
+    async getPermissionStatus() {
+      const { granted } = await Notifications.getPermissionsAsync();
+      return granted ? 'granted' : 'denied';
+    },
+    schedule: (patientId, fireAt, body) =>
+      Notifications.scheduleNotificationAsync({
+        content: { body, sound: true, data: patientId === null ? {} : { patientId } },
+        trigger: {
+          type: Notifications.SchedulableTriggerInputTypes.DATE,
+          date: fireAt,
+          channelId: CHANNEL_ID,
+        },
+      }),
+    cancel: (notificationId) => Notifications.cancelScheduledNotificationAsync(notificationId),
+    cancelAll: () => Notifications.cancelAllScheduledNotificationsAsync(),
+    dismissDelivered,
+    subscribeToTaps,
+  };
+}
