@@ -1,0 +1,75 @@
+import { router } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText } from '../primitives/AppText';
+import { IconButton } from '../primitives/IconButton';
+import { layout } from '../theme/layout';
+import { SPACE } from '../theme/tokens';
+import { ActionFooter } from './ActionFooter';
+import { Screen } from './Screen';
+import { ToastOverlay } from './ToastOverlay';
+
+interface StackScreenProps {
+  title: string;
+  /** Controls at the end of the app bar. */
+  actions?: ReactNode;
+  /** The main action, pinned below the scrolling body. */
+  footer?: ReactNode;
+  /** A failure of the main action, shown above it. */
+  errorMessage?: string | null;
+  children: ReactNode;
+}
+
+export function StackScreen({
+  title,
+  actions,
+  footer,
+  errorMessage = null,
+  children,
+}: StackScreenProps): ReactElement {
+  const { t } = useTranslation();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Screen>
+      <View style={[layout.column, styles.appBar]}>
+        <IconButton
+          label={t('common.back')}
+          glyph="chevron-back"
+          variant="plain"
+          onPress={() => router.back()}
+        />
+        <View style={[layout.splitRow, layout.fill]}>
+          <AppText role="heading" preset="heading">
+            {title}
+          </AppText>
+          {actions && <View style={styles.actions}>{actions}</View>}
+        </View>
+      </View>
+      <View style={layout.fill}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[layout.column, styles.body, !footer && layout.listContent]}
+        >
+          {children}
+        </ScrollView>
+        {!footer && <ToastOverlay bottomInset={bottom} />}
+      </View>
+      {footer && <ActionFooter errorMessage={errorMessage}>{footer}</ActionFooter>}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  appBar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: SPACE.xs,
+    paddingTop: SPACE.sm,
+    paddingBottom: SPACE.xs,
+  },
+  actions: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+  body: { flexGrow: 1, gap: SPACE.lg, paddingTop: SPACE.xs, paddingBottom: SPACE.xl },
+});

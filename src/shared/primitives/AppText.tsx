@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, Text, type TextProps } from 'react-native';
+
+import { resolveColor, type ColorName } from '../theme/resolveColor';
+import { MAX_FONT_SCALE, TYPOGRAPHY } from '../theme/tokens';
+import { usePalette } from '../theme/usePalette';
+
+interface AppTextProps extends TextProps {
+  preset?: keyof typeof TYPOGRAPHY;
+  color?: ColorName;
+}
+
+export function AppText({
+  preset = 'body',
+  color = 'default',
+  style,
+  ...textProps
+}: AppTextProps): ReactElement {
+  const palette = usePalette();
+  return (
+    <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[styles.text, TYPOGRAPHY[preset], { color: resolveColor(palette, color) }, style]}
+      {...textProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { fontVariant: ['tabular-nums'], maxWidth: '100%' },
+});

@@ -1,0 +1,26 @@
+import type { Language, Patient, ReminderStopReason } from '@/domain/schemas';
+import { getFormatter, type Formatter } from '@/i18n/formatter';
+import { resolveLocale } from '@/i18n/resolveLocale';
+
+import type { StoreState } from './state';
+
+export function selectPatient(state: StoreState, patientId: string): Patient | undefined {
+  return state.patients.find((patient) => patient.id === patientId);
+}
+
+export function selectLanguage({ preferences, deviceLocale }: StoreState): Language {
+  return resolveLocale(preferences.language, deviceLocale.languageTags).language;
+}
+
+export function selectFormatter({ preferences, deviceLocale }: StoreState): Formatter {
+  return getFormatter({
+    locale: resolveLocale(preferences.language, deviceLocale.languageTags).locale,
+    uses24HourClock: deviceLocale.uses24HourClock,
+    timeZone: deviceLocale.timeZone,
+    unit: preferences.displayUnit,
+  });
+}
+
+export function selectReminderFailure(state: StoreState): ReminderStopReason | null {
+  return state.unsavedReminderFailure ?? state.preferences.reminderStopReason;
+}
