@@ -43,6 +43,13 @@ export function getPatientPartitions(
   return partitions[patientId] ?? NO_PARTITIONS;
 }
 
+export function createPartition(
+  { patientId, weekStart }: PartitionId,
+  entries: Entry[],
+): LoadedPartition {
+  return { patientId, weekStart, status: 'loaded', entries };
+}
+
 export function getPartitionId(entry: Entry): PartitionId {
   return { patientId: entry.patientId, weekStart: getWeekStart(Date.parse(entry.loggedAt)) };
 }
@@ -77,10 +84,13 @@ export function queryEntries(partitions: PatientPartitions, range: TimeRange): E
   };
 }
 
+export function listLoadedEntries(partitions: PartitionsByPatient): Entry[] {
+  return listReadableEntries(Object.values(partitions).flatMap((byWeek) => Object.values(byWeek)));
+}
+
 export function findLoadedEntry(
   partitions: PartitionsByPatient,
   entryId: string,
 ): Entry | undefined {
-  const allPartitions = Object.values(partitions).flatMap((byWeek) => Object.values(byWeek));
-  return listReadableEntries(allPartitions).find((entry) => entry.id === entryId);
+  return listLoadedEntries(partitions).find((entry) => entry.id === entryId);
 }

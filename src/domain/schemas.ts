@@ -15,6 +15,7 @@ export const FLUID_TYPES = ['water', 'tea', 'juice', 'soup', 'other'] as const;
 export const TARGET_TYPES = ['goal', 'limit'] as const;
 export const APPEARANCES = ['system', 'light', 'dark'] as const;
 export const LANGUAGES = ['en', 'es'] as const;
+export const LANGUAGE_PREFERENCES = ['system', ...LANGUAGES] as const;
 
 const IdSchema = v.pipe(v.string(), v.uuid());
 const CaregiverNameSchema = v.pipe(v.string(), v.maxLength(MAX_NAME_LENGTH));
@@ -71,7 +72,7 @@ export const PreferencesSchema = v.object({
   windowEnd: TimeOfDaySchema,
   intervalHours: v.pipe(v.number(), v.integer(), v.minValue(1), v.maxValue(MAX_INTERVAL_HOURS)),
   appearance: v.picklist(APPEARANCES),
-  language: v.picklist(['system', ...LANGUAGES]),
+  language: v.picklist(LANGUAGE_PREFERENCES),
   lastBackupAt: v.nullable(TimestampSchema),
 });
 

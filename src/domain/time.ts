@@ -1,7 +1,9 @@
 import { addDays } from 'date-fns/addDays';
+import { addMinutes } from 'date-fns/addMinutes';
+import { millisecondsInMinute } from 'date-fns/constants';
 import { formatRFC3339 } from 'date-fns/formatRFC3339';
 import { lightFormat } from 'date-fns/lightFormat';
-import { set } from 'date-fns/set';
+
 import { startOfDay } from 'date-fns/startOfDay';
 import { subHours } from 'date-fns/subHours';
 
@@ -44,20 +46,36 @@ export function parseTimeOfDay(timeOfDay: string): number {
   return Number(timeOfDay.slice(0, 2)) * 60 + Number(timeOfDay.slice(3));
 }
 
+/**
+ * Drops the seconds by arithmetic. Date's local setters would move an instant in the hour that a
+ * clock change repeats to its first occurrence.
+ */
+export function truncateToMinute(instant: Date): Date {
+  return new Date(Math.floor(instant.getTime() / millisecondsInMinute) * millisecondsInMinute);
+}
+
+export function isInSameMinute(first: Date, second: Date): boolean {
+  return truncateToMinute(first).getTime() === truncateToMinute(second).getTime();
+}
+
 export function getMinuteOfDay(instant: Date): number {
   return instant.getHours() * 60 + instant.getMinutes();
 }
 
-/** Returns the instant on day at which the local clock shows minuteOfDay. */
-export function setMinuteOfDay(day: Date, minuteOfDay: number): Date {
-  const instant = new Date(day);
-  instant.setHours(0, minuteOfDay, 0, 0);
-  return instant;
-}
-
-/** Returns instant moved to the calendar date of day, at the same local time. */
-export function setCalendarDate(instant: Date, day: Date): Date {
-  return set(instant, { year: day.getFullYear(), month: day.getMonth(), date: day.getDate() });
+/**
+ * Returns the instant on reference's day at which the local clock shows minuteOfDay. Where a clock
+ * change repeats that time, it returns the occurrence that has reference's UTC offset.
+ */
+export function setMinuteOfDay(reference: Date, minuteOfDay: number): Date {
+  const shifted = addMinutes(truncateToMinute(reference), minuteOfDay - getMinuteOfDay(reference));
+  if (shifted.getTimezoneOffset() === reference.getTimezoneOffset()) return shifted;
+  return new Date(
+    reference.getFullYear(),
+    reference.getMonth(),
+    reference.getDate(),
+    0,
+    minuteOfDay,
+  );
 }
 
 /**

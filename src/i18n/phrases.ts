@@ -1,6 +1,7 @@
 import { t } from 'i18next';
 
 import type { DailyAverage } from '@/domain/daySummaries';
+import { MAX_NAME_LENGTH } from '@/domain/limits';
 import type { Progress } from '@/domain/progress';
 import type { Entry, Unit } from '@/domain/schemas';
 import type { VolumeError } from '@/domain/volume';
@@ -29,6 +30,17 @@ export function formatList(items: string[]): string {
 
 export function formatCaregiverName(caregiverName: string): string {
   return caregiverName === '' ? t('common.unnamed') : caregiverName;
+}
+
+export function describeCaregiverNameError(caregiverName: string): string | null {
+  if (caregiverName.length <= MAX_NAME_LENGTH) return null;
+  return t('validation.tooLong', { maximum: MAX_NAME_LENGTH });
+}
+
+/** Returns what follows an amount taken: "ml", or "of 240 ml" when more was offered. */
+export function formatAmountSuffix(offeredMl: number | null, formatter: Formatter): string {
+  if (offeredMl === null) return formatter.unit;
+  return t('entry.ofOffered', { amount: formatter.formatVolume(offeredMl) });
 }
 
 export function formatPercent(percent: number): string {

@@ -1,6 +1,11 @@
 import * as v from 'valibot';
 
-import type { LoadedPartition, Partition, PartitionId } from '@/domain/partitions';
+import {
+  createPartition,
+  type LoadedPartition,
+  type Partition,
+  type PartitionId,
+} from '@/domain/partitions';
 import {
   EntrySchema,
   PatientSchema,
@@ -58,11 +63,10 @@ export function readStoredPreferences(storage: KeyValueStorage): Promise<Prefere
 /** Rejects on failure, so that a write never replaces entries that could not be read. */
 export async function readPartition(
   storage: KeyValueStorage,
-  { patientId, weekStart }: PartitionId,
+  partitionId: PartitionId,
 ): Promise<LoadedPartition> {
-  const key = formatPartitionKey({ patientId, weekStart });
-  const entries = (await readValue(storage, key, EntryListSchema)) ?? [];
-  return { patientId, weekStart, status: 'loaded', entries };
+  const entries = await readValue(storage, formatPartitionKey(partitionId), EntryListSchema);
+  return createPartition(partitionId, entries ?? []);
 }
 
 /**

@@ -40,6 +40,11 @@ export function ActionFooter({ errorMessage, children }: ActionFooterProps): Rea
 }
 
 const useStyles = defineStyles((palette) => ({
-  footer: { paddingTop: SPACE.md, borderTopWidth: 1, borderColor: palette.divider },
+  footer: {
+    paddingTop: SPACE.md,
+    borderTopWidth: 1,
+    borderColor: palette.divider,
+    backgroundColor: palette.cardBackground,
+  },
   content: { gap: SPACE.sm },
 }));

@@ -1,18 +1,16 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 
-import { useAnnouncement } from '../hooks/useAnnouncement';
 import { layout } from '../theme/layout';
 import { Screen } from './Screen';
 import { StatusMessage } from './StatusMessage';
 
 /** A StatusMessage that fills the window. It works outside the navigator too. */
 export function MessageScreen(props: ComponentProps<typeof StatusMessage>): ReactElement {
-  useAnnouncement(props.title);
   return (
     <Screen>
       <ScrollView contentContainerStyle={[layout.column, layout.listContent]}>
-        <StatusMessage {...props} />
+        <StatusMessage isAnnounced {...props} />
       </ScrollView>
     </Screen>
   );

@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Tone } from '@/domain/progress';
 
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { AppText } from '../primitives/AppText';
 import { Icon, type Glyph } from '../primitives/Icon';
 import { layout } from '../theme/layout';
@@ -19,6 +20,8 @@ interface StatusMessageProps {
   /** Replaces the carafe illustration. */
   glyph?: Glyph;
   tone?: Tone;
+  /** Makes the screen reader speak the title when it appears. */
+  isAnnounced?: boolean;
   /** What to do next. */
   children?: ReactNode;
 }
@@ -29,8 +32,10 @@ export function StatusMessage({
   message,
   glyph,
   tone = 'aqua',
+  isAnnounced = false,
   children,
 }: StatusMessageProps): ReactElement {
+  useAnnouncement(isAnnounced ? title : null);
   const { tint } = usePalette().tones[tone];
   const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
   return (

@@ -19,6 +19,8 @@ interface FormSessionOptions {
 export interface FormSession extends AsyncAction {
   /** Runs save, and closes the route if it succeeds. */
   submit(save: () => Promise<unknown>): Promise<void>;
+  /** Closes the route without asking. */
+  close(): Promise<void>;
   /** Closes every stacked screen without asking. */
   closeToTabs(): Promise<void>;
 }
@@ -71,13 +73,19 @@ export function useFormSession({
   const interceptsClose = hasUnsavedChanges || action.isPending || onBeforeClose !== undefined;
   usePreventRemove(interceptsClose, ({ data }) => void handleCloseRequest(data.action));
 
-  async function submit(save: () => Promise<unknown>): Promise<void> {
-    if (phaseRef.current !== 'open') return;
-    await action.run(async () => {
-      await save();
-      await closeRoute(StackActions.pop());
-    });
+  async function run(task: () => Promise<unknown>): Promise<void> {
+    if (phaseRef.current === 'open') await action.run(task);
   }
 
-  return { ...action, submit, closeToTabs: () => closeRoute(StackActions.popToTop()) };
+  function close(): Promise<void> {
+    return closeRoute(StackActions.pop());
+  }
+
+  return {
+    ...action,
+    run,
+    close,
+    submit: (save) => run(() => save().then(close)),
+    closeToTabs: () => closeRoute(StackActions.popToTop()),
+  };
 }

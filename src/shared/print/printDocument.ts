@@ -108,8 +108,14 @@ const STYLES = html`<style>
   .note {
     padding-left: 12pt;
   }
-  .new-page {
-    break-before: page;
+  .lead td {
+    padding-top: 4pt;
+    padding-bottom: 0;
+    border-bottom: none;
+  }
+  .detail td {
+    padding-top: 1pt;
+    font-size: 8.5pt;
   }
 </style>`;
 

@@ -24,3 +24,7 @@ export function selectFormatter({ preferences, deviceLocale }: StoreState): Form
 export function selectReminderFailure(state: StoreState): ReminderStopReason | null {
   return state.unsavedReminderFailure ?? state.preferences.reminderStopReason;
 }
+
+export function selectAreRemindersActive(state: StoreState): boolean {
+  return state.preferences.remindersEnabled && state.unsavedReminderFailure === null;
+}

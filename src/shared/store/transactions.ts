@@ -28,8 +28,12 @@ export async function readPreferences({ platform }: Runtime): Promise<Preference
   return storedPreferences ?? createDefaultPreferences(platform.getDeviceLocale().volumeUnit);
 }
 
+interface StoreChanges extends Pick<Changes, 'patients' | 'preferences'> {
+  partitions?: Partition[];
+}
+
 /** Copies changes that storage has confirmed into the store. */
-export function publishChanges({ store }: Runtime, changes: Changes): void {
+export function publishChanges({ store }: Runtime, changes: StoreChanges): void {
   store.setState((state) => {
     const patients = changes.patients ?? state.patients;
     return {

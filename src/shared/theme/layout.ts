@@ -17,6 +17,8 @@ export const layout = StyleSheet.create({
     alignSelf: 'center',
     paddingHorizontal: SPACE.lg,
   },
+  /** Extends a horizontal list through the gutter, to the edges of the screen. */
+  fullBleed: { flexGrow: 0, marginHorizontal: -SPACE.lg },
   listContent: { flexGrow: 1, paddingBottom: TOAST_CLEARANCE },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
   /** Two items at opposite ends. The second moves below the first when they do not fit. */

@@ -91,6 +91,7 @@ export const TYPOGRAPHY = {
   body: { fontFamily: FONT_FAMILIES.regular, fontSize: 16, lineHeight: 22 },
   bodyStrong: { fontFamily: FONT_FAMILIES.semibold, fontSize: 16, lineHeight: 22 },
   control: { fontFamily: FONT_FAMILIES.semibold, fontSize: 15, lineHeight: 20 },
+  controlRegular: { fontFamily: FONT_FAMILIES.regular, fontSize: 15, lineHeight: 20 },
   badge: { fontFamily: FONT_FAMILIES.bold, fontSize: 15, lineHeight: 20 },
   secondary: { fontFamily: FONT_FAMILIES.regular, fontSize: 14, lineHeight: 19 },
   label: { fontFamily: FONT_FAMILIES.semibold, fontSize: 14, lineHeight: 19 },

@@ -1,0 +1,76 @@
+import { randomUUID } from 'expo-crypto';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { createEmptyPatientDraft, createPatientDraft } from '@/domain/patientDraft';
+import type { Patient } from '@/domain/schemas';
+import { StackScreen } from '@/shared/components/StackScreen';
+import { useFormSession } from '@/shared/hooks/useFormSession';
+import { useFormatter } from '@/shared/hooks/useStoreState';
+import { Button } from '@/shared/primitives/Button';
+import { useRuntime } from '@/shared/providers/RuntimeContext';
+
+import { usePatientDraft } from '../hooks/usePatientDraft';
+import { confirmPatientDeletion } from '../services/patientPrompts';
+import { addPatient, deletePatient, updatePatient } from '../services/patients';
+import { PatientFields } from './PatientFields';
+
+interface PatientFormProps {
+  /** Null for a new patient. */
+  patient: Patient | null;
+}
+
+export function PatientForm({ patient }: PatientFormProps): ReactElement {
+  const { t } = useTranslation();
+  const runtime = useRuntime();
+  const { unit } = useFormatter();
+  const draftState = usePatientDraft(
+    patient ? createPatientDraft(patient) : createEmptyPatientDraft(unit),
+  );
+  const session = useFormSession({ hasUnsavedChanges: draftState.hasChanges });
+  const hasVisibleError = Object.values(draftState.errorMessages).some(
+    (message) => message !== null,
+  );
+
+  function handleSave(): void {
+    const details = draftState.validateForSave();
+    if (details === null) return;
+    void session.submit(() =>
+      patient
+        ? updatePatient(runtime, patient.id, details)
+        : addPatient(runtime, randomUUID(), details),
+    );
+  }
+
+  async function confirmAndDelete(deletedPatient: Patient): Promise<void> {
+    if (!(await confirmPatientDeletion(runtime, deletedPatient))) return;
+    await deletePatient(runtime, deletedPatient.id);
+    await session.closeToTabs();
+  }
+
+  return (
+    <StackScreen
+      title={t(patient ? 'patientForm.editTitle' : 'patientForm.newTitle')}
+      errorMessage={session.errorMessage}
+      footer={
+        <Button
+          label={t('common.save')}
+          isDisabled={hasVisibleError}
+          isBusy={session.isPending}
+          onPress={handleSave}
+        />
+      }
+    >
+      <PatientFields {...draftState} />
+      {patient && (
+        <Button
+          variant="destructive"
+          glyph="trash-outline"
+          label={t('patientForm.delete')}
+          isDisabled={session.isPending}
+          onPress={() => session.run(() => confirmAndDelete(patient))}
+        />
+      )}
+    </StackScreen>
+  );
+}

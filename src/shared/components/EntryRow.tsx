@@ -1,0 +1,90 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type AccessibilityProps } from 'react-native';
+
+import { isDeclined } from '@/domain/entries';
+import type { Entry } from '@/domain/schemas';
+import {
+  formatAmountSuffix,
+  formatCaregiverName,
+  joinWithCommas,
+  joinWithDots,
+} from '@/i18n/phrases';
+
+import { useFormatter } from '../hooks/useStoreState';
+import { AppText } from '../primitives/AppText';
+import { IconBadge } from '../primitives/IconBadge';
+import { Touchable } from '../primitives/Touchable';
+import { layout } from '../theme/layout';
+import { SPACE } from '../theme/tokens';
+import { VolumeText } from './VolumeText';
+
+interface EntryRowProps extends Pick<
+  AccessibilityProps,
+  'accessibilityActions' | 'onAccessibilityAction'
+> {
+  entry: Entry;
+  /** Becomes the title, in a list of several patients. */
+  patientName?: string;
+}
+
+/** One entry in a list. A tap opens Entry edit. */
+export function EntryRow({
+  entry,
+  patientName,
+  ...accessibilityProps
+}: EntryRowProps): ReactElement {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const fluidName = t(`fluids.${entry.fluidType}`);
+  const amount = `${formatter.formatAmount(entry.amountMl)} ${formatAmountSuffix(entry.offeredMl, formatter)}`;
+  const time = formatter.formatTime(new Date(entry.loggedAt));
+  const attribution = joinWithDots([
+    t('entry.by', { name: formatCaregiverName(entry.caregiverName) }),
+    entry.editedBy === null
+      ? null
+      : t('entry.editedBy', { name: formatCaregiverName(entry.editedBy) }),
+  ]);
+
+  return (
+    <Touchable
+      testID="entry-row"
+      label={joinWithCommas([time, patientName, fluidName, amount, entry.note, attribution])}
+      onPress={() => router.navigate(`/entries/${entry.id}`)}
+      style={styles.row}
+      {...accessibilityProps}
+    >
+      <IconBadge glyph={entry.fluidType} />
+      <View style={layout.fill}>
+        <View style={layout.splitRow}>
+          <AppText preset="bodyStrong">{patientName ?? fluidName}</AppText>
+          <VolumeText amountMl={entry.amountMl} offeredMl={entry.offeredMl} />
+        </View>
+        <View style={styles.detailRow}>
+          <AppText preset="secondary" color="muted" style={styles.details}>
+            {patientName !== undefined && `${fluidName} · `}
+            {isDeclined(entry) ? (
+              <AppText preset="label" color="red" isInline>
+                {entry.note}
+              </AppText>
+            ) : (
+              entry.note
+            )}
+            {entry.note !== '' && ' · '}
+            {attribution}
+          </AppText>
+          <AppText preset="secondary" color="muted">
+            {time}
+          </AppText>
+        </View>
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: SPACE.md, paddingHorizontal: SPACE.lg, paddingVertical: 10 },
+  detailRow: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.sm },
+  details: { flexGrow: 1, flexBasis: 130 },
+});
