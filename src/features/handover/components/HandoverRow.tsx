@@ -1,0 +1,82 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { PatientHandover } from '@/domain/handover';
+import { joinWithCommas, joinWithDots } from '@/i18n/phrases';
+import { VolumeText } from '@/shared/components/VolumeText';
+import { useFormatter, useNow } from '@/shared/hooks/useStoreState';
+import { AppText } from '@/shared/primitives/AppText';
+import { Avatar } from '@/shared/primitives/Avatar';
+import { Touchable } from '@/shared/primitives/Touchable';
+import { layout } from '@/shared/theme/layout';
+import { SPACE } from '@/shared/theme/tokens';
+
+import {
+  describeCaregivers,
+  describeDrinks,
+  describeNotes,
+  describeTodayStatus,
+} from '../helpers/handoverText';
+
+interface HandoverRowProps {
+  summary: PatientHandover;
+}
+
+export function HandoverRow({ summary }: HandoverRowProps): ReactElement {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const now = useNow();
+  const { patient, isComplete, todayProgress, declinedCount } = summary;
+  const total = isComplete ? formatter.formatVolume(summary.totalMl) : null;
+  const drinks = isComplete ? describeDrinks(summary, now, formatter) : t('handover.unreadable');
+  const todayStatus = todayProgress && describeTodayStatus(todayProgress, formatter);
+  const declined = declinedCount > 0 ? t('handover.declinedCount', { count: declinedCount }) : null;
+  const caregivers = describeCaregivers(summary.caregiverNames);
+  const details = joinWithDots([
+    describeNotes(summary),
+    caregivers && t('entry.by', { name: caregivers }),
+  ]);
+
+  return (
+    <Touchable
+      label={joinWithCommas([patient.name, total, drinks, todayStatus, declined, details])}
+      onPress={() => router.navigate(`/patients/${patient.id}`)}
+      style={styles.row}
+    >
+      <Avatar name={patient.name} tone={todayProgress?.tone} />
+      <View style={layout.fill}>
+        <View style={layout.splitRow}>
+          <AppText preset="bodyStrong">{patient.name}</AppText>
+          {isComplete && <VolumeText amountMl={summary.totalMl} />}
+        </View>
+        <View style={layout.splitRow}>
+          <AppText preset="secondary" color={isComplete ? 'muted' : 'red'}>
+            {drinks}
+          </AppText>
+          <AppText preset="label" color={todayProgress?.tone}>
+            {todayStatus}
+          </AppText>
+        </View>
+        {details !== '' && (
+          <AppText preset="secondary" color="muted">
+            {declined && (
+              <>
+                <AppText preset="label" color="red" isInline>
+                  {declined}
+                </AppText>
+                {' · '}
+              </>
+            )}
+            {details}
+          </AppText>
+        )}
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: SPACE.md, paddingHorizontal: 14, paddingVertical: SPACE.md },
+});
