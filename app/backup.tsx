@@ -1,0 +1,1 @@
+export { SaveBackupScreen as default } from '@/features/backup/screens/SaveBackupScreen';

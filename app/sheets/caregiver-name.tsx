@@ -1,0 +1,1 @@
+export { CaregiverNameScreen as default } from '@/features/settings/screens/CaregiverNameScreen';

@@ -1,0 +1,1 @@
+export { ReminderIntervalScreen as default } from '@/features/settings/screens/ReminderIntervalScreen';

@@ -1,0 +1,102 @@
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { describeLastBackup } from '@/i18n/phrases';
+import { Row } from '@/shared/components/Row';
+import { RowGroup } from '@/shared/components/RowGroup';
+import { StackScreen } from '@/shared/components/StackScreen';
+import { StatusMessage } from '@/shared/components/StatusMessage';
+import { useFormSession } from '@/shared/hooks/useFormSession';
+import { useFormatter, useNow, usePatients, usePreferences } from '@/shared/hooks/useStoreState';
+import { Button } from '@/shared/primitives/Button';
+import { Footnote } from '@/shared/primitives/Footnote';
+import { useRuntime } from '@/shared/providers/RuntimeContext';
+
+import { BackupProgressBar } from '../components/BackupProgressBar';
+import { MissingWeeksBanner } from '../components/MissingWeeksBanner';
+import { BackupError } from '../helpers/backupFormat';
+import { describeRecordCounts } from '../helpers/backupText';
+import { useBackupProgress } from '../hooks/useBackupProgress';
+import { saveBackup, type SavedBackup } from '../services/saveBackup';
+
+export function SaveBackupScreen(): ReactElement {
+  const { t } = useTranslation();
+  const runtime = useRuntime();
+  const formatter = useFormatter();
+  const now = useNow();
+  const patientCount = usePatients().length;
+  const { lastBackupAt } = usePreferences();
+  const session = useFormSession();
+  const { progress, trackProgress } = useBackupProgress();
+  const [savedBackup, setSavedBackup] = useState<SavedBackup | null>(null);
+  const privacyNote = <Footnote glyph="lock-open-outline" text={t('backup.privacy')} />;
+
+  async function runBackup(): Promise<void> {
+    setSavedBackup(await trackProgress((onProgress) => saveBackup(runtime, onProgress)));
+  }
+
+  if (savedBackup) {
+    const { patients } = savedBackup.contents;
+    const hasGaps = patients.some(({ missingWeekStarts }) => missingWeekStarts.length > 0);
+    return (
+      <StackScreen
+        title={t('backup.title')}
+        footer={<Button label={t('common.done')} onPress={() => router.back()} />}
+      >
+        <MissingWeeksBanner patients={patients} />
+        <StatusMessage
+          isAnnounced
+          glyph="checkmark"
+          title={t(hasGaps ? 'backup.partialTitle' : 'backup.savedTitle')}
+          message={describeRecordCounts(patients.length, savedBackup.entryCount, formatter)}
+        />
+        <RowGroup>
+          <Row glyph="document-outline" label={savedBackup.fileName} />
+        </RowGroup>
+        {privacyNote}
+      </StackScreen>
+    );
+  }
+
+  const footer = (
+    <>
+      {progress && (
+        <BackupProgressBar label={t('backup.progress', { ...progress })} progress={progress} />
+      )}
+      <Button
+        label={t('backup.action')}
+        isDisabled={patientCount === 0}
+        isBusy={session.isPending}
+        onPress={() => session.run(runBackup)}
+      />
+    </>
+  );
+  return (
+    <StackScreen
+      title={t('backup.title')}
+      errorMessage={
+        session.error instanceof BackupError ? t('backup.tooLarge') : session.errorMessage
+      }
+      footer={footer}
+    >
+      <StatusMessage
+        glyph="archive-outline"
+        title={t('backup.heading')}
+        message={t('backup.message')}
+      />
+      <RowGroup>
+        <Row
+          glyph="people-outline"
+          label={
+            patientCount === 0
+              ? t('patients.emptyTitle')
+              : t('common.patientCount', { count: patientCount })
+          }
+        />
+        <Row glyph="time-outline" label={describeLastBackup(lastBackupAt, now, formatter)} />
+      </RowGroup>
+      {privacyNote}
+    </StackScreen>
+  );
+}
