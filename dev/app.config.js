@@ -1,0 +1,9 @@
+const { name, version } = require('../app.json').expo;
+
+module.exports = {
+  name,
+  version,
+  slug: 'carafe-preview',
+  platforms: ['web'],
+  web: { favicon: '../assets/splash-light.png' },
+};
