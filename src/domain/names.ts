@@ -11,7 +11,7 @@ function getInitial(word: string): string {
   return initial.toUpperCase();
 }
 
-function splitName(name: string): { firstName: string; lastInitial: string } {
+export function splitName(name: string): { firstName: string; lastInitial: string } {
   const [firstName = '', ...otherNames] = name.split(' ');
   return { firstName, lastInitial: getInitial(otherNames.at(-1) ?? '') };
 }

@@ -14,6 +14,7 @@ export const en = {
     unnamed: 'Unnamed',
     today: 'Today',
     yesterday: 'Yesterday',
+    yes: 'Yes',
     percent: '{{percent}}%',
     list: '{{items}} and {{lastItem}}',
     entryCount_one: '{{number}} entry',
@@ -73,7 +74,7 @@ export const en = {
     page: 'Page not found',
     patient: 'Patient not found',
     entry: 'Entry not found',
-    message: 'The link is out of date, or what it led to was deleted.',
+    message: 'It may have been deleted.',
     action: 'Go to Patients',
   },
   progress: {
@@ -180,7 +181,7 @@ export const en = {
   today: {
     all: 'All',
     emptyTitle: 'Nothing logged today',
-    emptyMessage: "Tap a drink on a patient's card, and it appears here.",
+    emptyMessage: "Tap a drink on a patient's card. Each one you log appears here.",
     emptyFiltered: 'There are no entries for {{name}} since midnight.',
     unavailable: "Today's entries for {{names}} couldn't all be read. Nothing has been deleted.",
     showAll: 'Show everyone',
@@ -216,7 +217,7 @@ export const en = {
     start: 'Start logging',
     startAs: 'Start logging as {{name}}',
     privacy: 'The printout contains names and notes.',
-    columns: { drinks: 'Drinks', declined: 'Declined', lastSip: 'Last sip', notes: 'Notes' },
+    columns: { drinks: 'Drinks', declined: 'Declined', lastSip: 'Last sip' },
   },
   settings: {
     logging: 'Logging',
@@ -228,7 +229,7 @@ export const en = {
     appearance: 'Appearance',
     appearances: { system: 'System', light: 'Light', dark: 'Dark' },
     language: 'Language',
-    languages: { system: 'Device', en: 'English', es: 'Español' },
+    languages: { system: 'System', en: 'English', es: 'Español' },
     data: 'Your data',
     version: 'Carafe {{version}}',
   },
@@ -282,6 +283,7 @@ export const en = {
       runningTotal: 'Running total',
       note: 'Note',
       by: 'By',
+
       edited: 'Edited',
       editedBy: 'Edited by',
       editedAt: 'Edited at',
@@ -313,7 +315,8 @@ export const en = {
     chooseAnother: 'Choose another file',
     checking: 'Checking: {{completed}} of {{total}}',
     progress: 'Restoring: {{completed}} of {{total}}',
-    previewTitle: 'Add {{contents}}?',
+    previewTitle: 'Restore this backup?',
+    previewMessage: 'It adds {{contents}}.',
     savedAt: 'Backup saved: {{time}}',
     mergeNotice:
       'Nothing on this device is deleted or overwritten. Anything you deleted since this backup comes back.',

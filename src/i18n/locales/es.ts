@@ -17,6 +17,7 @@ export const es: Translation = {
     unnamed: 'Sin nombre',
     today: 'Hoy',
     yesterday: 'Ayer',
+    yes: 'Sí',
     percent: '{{percent}}%',
     list: '{{items}} y {{lastItem}}',
     entryCount_one: '{{number}} anotación',
@@ -79,7 +80,7 @@ export const es: Translation = {
     page: 'No se halló la página',
     patient: 'No se halló al paciente',
     entry: 'No se halló la anotación',
-    message: 'El enlace es antiguo o su contenido se eliminó.',
+    message: 'Puede que se haya eliminado.',
     action: 'Ir a Pacientes',
   },
   progress: {
@@ -223,7 +224,7 @@ export const es: Translation = {
     start: 'Empezar a anotar',
     startAs: 'Anotar como {{name}}',
     privacy: 'La hoja impresa contiene nombres y notas.',
-    columns: { drinks: 'Bebidas', declined: 'No quiso', lastSip: 'Último sorbo', notes: 'Notas' },
+    columns: { drinks: 'Bebidas', declined: 'No quiso', lastSip: 'Último sorbo' },
   },
   settings: {
     logging: 'Registro',
@@ -289,6 +290,7 @@ export const es: Translation = {
       runningTotal: 'Acumulado',
       note: 'Nota',
       by: 'Por',
+
       edited: 'Editado',
       editedBy: 'Editado por',
       editedAt: 'Fecha de edición',
@@ -320,7 +322,8 @@ export const es: Translation = {
     chooseAnother: 'Elegir otro archivo',
     checking: 'Revisando: {{completed}} de {{total}}',
     progress: 'Restaurando: {{completed}} de {{total}}',
-    previewTitle: '¿Agregar {{contents}}?',
+    previewTitle: '¿Restaurar esta copia?',
+    previewMessage: 'Agrega {{contents}}.',
     savedAt: 'Copia guardada: {{time}}',
     mergeNotice:
       'No se elimina ni se reemplaza nada en este dispositivo. Lo que haya eliminado desde esta copia volverá.',

@@ -20,6 +20,9 @@ import { layout } from '../theme/layout';
 import { SPACE } from '../theme/tokens';
 import { VolumeText } from './VolumeText';
 
+/** A longer note gets a full-width line of its own. */
+const MAX_INLINE_NOTE_LENGTH = 12;
+
 interface EntryRowProps extends Pick<
   AccessibilityProps,
   'accessibilityActions' | 'onAccessibilityAction'
@@ -46,6 +49,9 @@ export function EntryRow({
       ? null
       : t('entry.editedBy', { name: formatCaregiverName(entry.editedBy) }),
   ]);
+  const hasLongNote = entry.note.length > MAX_INLINE_NOTE_LENGTH;
+  const hasShortNote = entry.note !== '' && !hasLongNote;
+  const noteColor = isDeclined(entry) ? 'red' : 'muted';
 
   return (
     <Touchable
@@ -57,27 +63,38 @@ export function EntryRow({
     >
       <IconBadge glyph={entry.fluidType} />
       <View style={layout.fill}>
-        <View style={layout.splitRow}>
-          <AppText preset="bodyStrong">{patientName ?? fluidName}</AppText>
+        <View style={[layout.splitRow, styles.line]}>
+          <AppText preset="bodyStrong" style={layout.wrappingText}>
+            {patientName ?? fluidName}
+          </AppText>
           <VolumeText amountMl={entry.amountMl} offeredMl={entry.offeredMl} />
         </View>
-        <View style={styles.detailRow}>
-          <AppText preset="secondary" color="muted" style={styles.details}>
+        <View style={[layout.splitRow, styles.line]}>
+          <AppText preset="secondary" color="muted" style={layout.wrappingText}>
             {patientName !== undefined && `${fluidName} · `}
-            {isDeclined(entry) ? (
-              <AppText preset="label" color="red" isInline>
-                {entry.note}
-              </AppText>
-            ) : (
-              entry.note
+            {hasShortNote && (
+              <>
+                <AppText
+                  preset={isDeclined(entry) ? 'label' : 'secondary'}
+                  color={noteColor}
+                  isInline
+                >
+                  {entry.note}
+                </AppText>
+                {' · '}
+              </>
             )}
-            {entry.note !== '' && ' · '}
             {attribution}
           </AppText>
           <AppText preset="secondary" color="muted">
             {time}
           </AppText>
         </View>
+        {hasLongNote && (
+          <AppText preset="secondary" color={noteColor}>
+            {entry.note}
+          </AppText>
+        )}
       </View>
     </Touchable>
   );
@@ -85,6 +102,5 @@ export function EntryRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACE.md, paddingHorizontal: SPACE.lg, paddingVertical: 10 },
-  detailRow: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.sm },
-  details: { flexGrow: 1, flexBasis: 130 },
+  line: { alignItems: 'flex-start' },
 });

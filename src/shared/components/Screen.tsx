@@ -5,23 +5,20 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { defineStyles } from '../theme/defineStyles';
 
 interface ScreenProps {
-  /** Shows the previous route behind this one. */
-  isTransparent?: boolean;
+  /** 'transparent' shows the previous route behind this one. */
+  background?: 'canvas' | 'card' | 'transparent';
   children: ReactNode;
 }
 
 /** The root of every route. It clears the status bar, the side insets and the keyboard. */
-export function Screen({ isTransparent = false, children }: ScreenProps): ReactElement {
+export function Screen({ background = 'canvas', children }: ScreenProps): ReactElement {
   const styles = useStyles();
   const { top, left, right } = useSafeAreaInsets();
   return (
     // Android is edge-to-edge and does not resize its window, so both platforms need the padding.
     <KeyboardAvoidingView
       behavior="padding"
-      style={[
-        isTransparent ? styles.transparent : styles.opaque,
-        { paddingTop: top, paddingLeft: left, paddingRight: right },
-      ]}
+      style={[styles[background], { paddingTop: top, paddingLeft: left, paddingRight: right }]}
     >
       {children}
     </KeyboardAvoidingView>
@@ -29,6 +26,7 @@ export function Screen({ isTransparent = false, children }: ScreenProps): ReactE
 }
 
 const useStyles = defineStyles((palette) => ({
-  opaque: { flex: 1, backgroundColor: palette.screenBackground },
+  canvas: { flex: 1, backgroundColor: palette.screenBackground },
+  card: { flex: 1, backgroundColor: palette.cardBackground },
   transparent: { flex: 1 },
 }));

@@ -53,7 +53,7 @@ export function Sheet({ session, footer, children, ...headingProps }: SheetProps
   return (
     <View style={styles.route}>
       <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, scrimStyle]} />
-      <Screen isTransparent>
+      <Screen background="transparent">
         <Pressable
           testID="sheet-scrim"
           accessible={false}

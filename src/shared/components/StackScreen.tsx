@@ -14,6 +14,8 @@ import { ToastOverlay } from './ToastOverlay';
 
 interface StackScreenProps {
   title: string;
+  /** 'card' suits a body with tonal controls, which are faint on the canvas. */
+  background?: 'canvas' | 'card';
   /** Controls at the end of the app bar. */
   actions?: ReactNode;
   /** The main action, pinned below the scrolling body. */
@@ -25,6 +27,7 @@ interface StackScreenProps {
 
 export function StackScreen({
   title,
+  background,
   actions,
   footer,
   errorMessage = null,
@@ -33,7 +36,7 @@ export function StackScreen({
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   return (
-    <Screen>
+    <Screen background={background}>
       <View style={[layout.column, styles.appBar]}>
         <IconButton
           label={t('common.back')}
@@ -42,7 +45,7 @@ export function StackScreen({
           onPress={() => router.back()}
         />
         <View style={[layout.splitRow, layout.fill]}>
-          <AppText role="heading" preset="heading">
+          <AppText role="heading" preset="heading" style={layout.wrappingText}>
             {title}
           </AppText>
           {actions && <View style={styles.actions}>{actions}</View>}

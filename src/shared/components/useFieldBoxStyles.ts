@@ -15,12 +15,14 @@ export const useFieldBoxStyles = defineStyles((palette) => ({
     borderColor: palette.foreground,
     outlineStyle: 'solid',
     outlineWidth: 1,
+    outlineOffset: -2,
     outlineColor: palette.foreground,
   },
   invalid: {
     borderColor: palette.tones.red.text,
     outlineStyle: 'solid',
     outlineWidth: 1,
+    outlineOffset: -2,
     outlineColor: palette.tones.red.text,
   },
 }));

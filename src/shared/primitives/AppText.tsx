@@ -37,5 +37,5 @@ export function AppText({
 }
 
 const styles = StyleSheet.create({
-  text: { fontVariant: ['tabular-nums'], maxWidth: '100%' },
+  text: { fontVariant: ['tabular-nums'], letterSpacing: 0, maxWidth: '100%' },
 });

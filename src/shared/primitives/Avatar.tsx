@@ -16,7 +16,7 @@ interface AvatarProps {
 export function Avatar({ name, tone = 'neutral' }: AvatarProps): ReactElement {
   const { tint } = usePalette().tones[tone];
   return (
-    <View style={[styles.avatar, { backgroundColor: tint }]}>
+    <View testID="avatar" style={[styles.avatar, { backgroundColor: tint }]}>
       <AppText aria-hidden allowFontScaling={false} preset="badge" color={tone}>
         {getInitials(name)}
       </AppText>

@@ -81,6 +81,7 @@ const STYLES = html`<style>
   }
   th,
   td {
+    box-sizing: border-box;
     padding: 2.5pt 4pt;
     text-align: left;
     vertical-align: top;

@@ -64,8 +64,8 @@ export function RestoreStepBody({ step }: RestoreStepBodyProps): ReactElement {
       <StatusMessage
         isAnnounced
         glyph="archive-outline"
-        title={t('restore.previewTitle', { contents })}
-        message={t('restore.mergeNotice')}
+        title={t('restore.previewTitle')}
+        message={`${t('restore.previewMessage', { contents })} ${t('restore.mergeNotice')}`}
       >
         {isDeviceEmpty && <Footnote glyph="settings-outline" text={t('restore.settingsNotice')} />}
       </StatusMessage>

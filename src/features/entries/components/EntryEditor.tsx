@@ -40,13 +40,13 @@ export function EntryEditor({ entry }: EntryEditorProps): ReactElement {
 
   async function confirmAndDelete(): Promise<void> {
     if (!(await confirmEntryRemoval(runtime, entry))) return;
-    await removeEntry(runtime, entry.id);
-    await session.close();
+    await session.submit(() => removeEntry(runtime, entry.id));
   }
 
   return (
     <StackScreen
       title={t('entry.editTitle')}
+      background="card"
       errorMessage={session.errorMessage}
       footer={
         <Button
@@ -97,7 +97,7 @@ export function EntryEditor({ entry }: EntryEditorProps): ReactElement {
         glyph="trash-outline"
         label={t('entry.delete')}
         isDisabled={session.isPending}
-        onPress={() => session.run(confirmAndDelete)}
+        onPress={confirmAndDelete}
       />
     </StackScreen>
   );

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { PatientHandover } from '@/domain/handover';
-import { joinWithCommas, joinWithDots } from '@/i18n/phrases';
+import { joinWithCommas } from '@/i18n/phrases';
 import { VolumeText } from '@/shared/components/VolumeText';
 import { useFormatter, useNow } from '@/shared/hooks/useStoreState';
 import { AppText } from '@/shared/primitives/AppText';
@@ -34,21 +34,29 @@ export function HandoverRow({ summary }: HandoverRowProps): ReactElement {
   const todayStatus = todayProgress && describeTodayStatus(todayProgress, formatter);
   const declined = declinedCount > 0 ? t('handover.declinedCount', { count: declinedCount }) : null;
   const caregivers = describeCaregivers(summary.caregiverNames);
-  const details = joinWithDots([
-    describeNotes(summary),
-    caregivers && t('entry.by', { name: caregivers }),
-  ]);
+  const notes = describeNotes(summary);
+  const attribution = caregivers && t('entry.by', { name: caregivers });
 
   return (
     <Touchable
-      label={joinWithCommas([patient.name, total, drinks, todayStatus, declined, details])}
+      label={joinWithCommas([
+        patient.name,
+        total,
+        drinks,
+        todayStatus,
+        declined,
+        notes,
+        attribution,
+      ])}
       onPress={() => router.navigate(`/patients/${patient.id}`)}
       style={styles.row}
     >
       <Avatar name={patient.name} tone={todayProgress?.tone} />
       <View style={layout.fill}>
         <View style={layout.splitRow}>
-          <AppText preset="bodyStrong">{patient.name}</AppText>
+          <AppText preset="bodyStrong" style={layout.wrappingText}>
+            {patient.name}
+          </AppText>
           {isComplete && <VolumeText amountMl={summary.totalMl} />}
         </View>
         <View style={layout.splitRow}>
@@ -59,24 +67,25 @@ export function HandoverRow({ summary }: HandoverRowProps): ReactElement {
             {todayStatus}
           </AppText>
         </View>
-        {details !== '' && (
-          <AppText preset="secondary" color="muted">
-            {declined && (
-              <>
-                <AppText preset="label" color="red" isInline>
-                  {declined}
-                </AppText>
-                {' · '}
-              </>
-            )}
-            {details}
-          </AppText>
-        )}
+        <View style={styles.details}>
+          {declined !== null && (
+            <AppText preset="label" color="red">
+              {declined}
+            </AppText>
+          )}
+          {notes !== '' && <AppText preset="secondary">{notes}</AppText>}
+          {attribution !== '' && (
+            <AppText preset="secondary" color="muted">
+              {attribution}
+            </AppText>
+          )}
+        </View>
       </View>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
+  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.sm },
   row: { flexDirection: 'row', gap: SPACE.md, paddingHorizontal: 14, paddingVertical: SPACE.md },
 });

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { createEmptyPatientDraft, createPatientDraft } from '@/domain/patientDraft';
 import type { Patient } from '@/domain/schemas';
 import { StackScreen } from '@/shared/components/StackScreen';
+import { useAsyncAction } from '@/shared/hooks/useAsyncAction';
 import { useFormSession } from '@/shared/hooks/useFormSession';
 import { useFormatter } from '@/shared/hooks/useStoreState';
 import { Button } from '@/shared/primitives/Button';
@@ -28,6 +29,7 @@ export function PatientForm({ patient }: PatientFormProps): ReactElement {
     patient ? createPatientDraft(patient) : createEmptyPatientDraft(unit),
   );
   const session = useFormSession({ hasUnsavedChanges: draftState.hasChanges });
+  const deletion = useAsyncAction();
   const hasVisibleError = Object.values(draftState.errorMessages).some(
     (message) => message !== null,
   );
@@ -44,18 +46,17 @@ export function PatientForm({ patient }: PatientFormProps): ReactElement {
 
   async function confirmAndDelete(deletedPatient: Patient): Promise<void> {
     if (!(await confirmPatientDeletion(runtime, deletedPatient))) return;
-    await deletePatient(runtime, deletedPatient.id);
-    await session.closeToTabs();
+    await session.run(() => deletePatient(runtime, deletedPatient.id).then(session.closeToTabs));
   }
 
   return (
     <StackScreen
       title={t(patient ? 'patientForm.editTitle' : 'patientForm.newTitle')}
-      errorMessage={session.errorMessage}
+      errorMessage={session.errorMessage ?? deletion.errorMessage}
       footer={
         <Button
           label={t('common.save')}
-          isDisabled={hasVisibleError}
+          isDisabled={hasVisibleError || deletion.isPending}
           isBusy={session.isPending}
           onPress={handleSave}
         />
@@ -68,7 +69,8 @@ export function PatientForm({ patient }: PatientFormProps): ReactElement {
           glyph="trash-outline"
           label={t('patientForm.delete')}
           isDisabled={session.isPending}
-          onPress={() => session.run(() => confirmAndDelete(patient))}
+          isBusy={deletion.isPending}
+          onPress={() => deletion.run(() => confirmAndDelete(patient))}
         />
       )}
     </StackScreen>

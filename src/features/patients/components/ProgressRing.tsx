@@ -12,10 +12,11 @@ import { usePalette } from '@/shared/theme/usePalette';
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 
-const CIRCLE = { cx: 27, cy: 27, r: 24.5, strokeWidth: 5 };
+const CIRCLE = { cx: 27, cy: 27, r: 24.5, strokeWidth: 4.5 };
 const CIRCUMFERENCE = 2 * Math.PI * CIRCLE.r;
 /** The ring is sized from its label, so that it grows with the font scale. */
-const DIAMETER_PER_LINE_HEIGHT = 3;
+const DIAMETER_PER_LINE_HEIGHT = 3.2;
+const BASE_LINE_HEIGHT = TYPOGRAPHY.captionStrong.lineHeight;
 const MIN_ARC_PERCENT = 1;
 
 interface ProgressRingProps {
@@ -29,7 +30,7 @@ export const ProgressRing = memo(function ProgressRing({
   tone,
 }: ProgressRingProps): ReactElement {
   const palette = usePalette();
-  const [lineHeight, setLineHeight] = useState(TYPOGRAPHY.captionStrong.lineHeight);
+  const [lineHeight, setLineHeight] = useState(BASE_LINE_HEIGHT);
   const diameter = lineHeight * DIAMETER_PER_LINE_HEIGHT;
   const arcPercent = useAnimatedNumber(Math.min(Math.max(percent ?? 0, MIN_ARC_PERCENT), 100));
   const arcProps = useAnimatedProps(() => ({
@@ -52,9 +53,9 @@ export const ProgressRing = memo(function ProgressRing({
       <AppText
         preset="captionStrong"
         numberOfLines={1}
-        adjustsFontSizeToFit
+
         onLayout={({ nativeEvent }) =>
-          setLineHeight(Math.max(lineHeight, Math.floor(nativeEvent.layout.height)))
+          setLineHeight(Math.max(BASE_LINE_HEIGHT, Math.round(nativeEvent.layout.height)))
         }
         style={styles.label}
       >

@@ -56,5 +56,5 @@ export function RingStrip({ patientDays, onSelect }: RingStripProps): ReactEleme
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACE.md },
-  item: { alignItems: 'center', gap: 2, paddingHorizontal: 7 },
+  item: { alignItems: 'center', gap: 2, paddingHorizontal: 5 },
 });

@@ -2,6 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { splitName } from '@/domain/names';
 import { NotFoundScreen } from '@/shared/components/NotFoundScreen';
 import { StackScreen } from '@/shared/components/StackScreen';
 import { usePatient } from '@/shared/hooks/useStoreState';
@@ -11,12 +12,17 @@ import { IconButton } from '@/shared/primitives/IconButton';
 import { PatientCard } from '../components/PatientCard';
 import { PatientHistory } from '../components/PatientHistory';
 
+const MAX_TITLE_LENGTH = 24;
+
 export function PatientDetailScreen(): ReactElement {
   const { t } = useTranslation();
   const { patientId } = useLocalSearchParams<{ patientId: string }>();
   const patient = usePatient(patientId);
   if (!patient) return <NotFoundScreen subject="patient" />;
 
+  // The card below shows the full name.
+  const title =
+    patient.name.length > MAX_TITLE_LENGTH ? splitName(patient.name).firstName : patient.name;
   const actions = (
     <>
       <IconButton
@@ -32,7 +38,7 @@ export function PatientDetailScreen(): ReactElement {
     </>
   );
   return (
-    <StackScreen title={patient.name} actions={actions}>
+    <StackScreen title={title} actions={actions}>
       <PatientCard patient={patient} />
       <PatientHistory key={patient.id} patient={patient} />
     </StackScreen>

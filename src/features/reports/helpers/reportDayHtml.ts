@@ -7,7 +7,7 @@ import type { Formatter } from '@/i18n/formatter';
 import { formatCaregiverName } from '@/i18n/phrases';
 import { html, type Markup } from '@/shared/print/markup';
 
-const COLUMN_WIDTH_PERCENTS = [10.5, 7.5, 10, 10, 12, 26, 12, 12];
+const COLUMN_WIDTH_PERCENTS = [11.5, 7, 9.5, 9.5, 12, 26, 16.5, 8];
 
 function renderColumnHeadings(): Markup {
   return html`<tr>
@@ -18,7 +18,7 @@ function renderColumnHeadings(): Markup {
     <th class="number">${t('report.columns.runningTotal')}</th>
     <th class="note">${t('report.columns.note')}</th>
     <th>${t('report.columns.by')}</th>
-    <th>${t('report.columns.editedBy')}</th>
+    <th>${t('report.columns.edited')}</th>
   </tr>`;
 }
 
@@ -33,7 +33,7 @@ function renderEntryRow(entry: Entry, runningTotalMl: number | null, formatter: 
     </td>
     <td class="note">${entry.note}</td>
     <td>${formatCaregiverName(entry.caregiverName)}</td>
-    <td>${entry.editedBy === null ? null : formatCaregiverName(entry.editedBy)}</td>
+    <td>${entry.editedBy === null ? null : t('common.yes')}</td>
   </tr>`;
 }
 
@@ -60,7 +60,7 @@ export function renderDayTable(
       </tr>`,
     );
 
-  return html`<table>
+  return html`<table class="unbroken">
     <colgroup>
       ${COLUMN_WIDTH_PERCENTS.map((percent) => html`<col style="width: ${percent}%" />`)}
     </colgroup>
