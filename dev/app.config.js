@@ -5,5 +5,5 @@ module.exports = {
   version,
   slug: 'carafe-preview',
   platforms: ['web'],
-  web: { favicon: '../assets/splash-light.png' },
+  web: { favicon: './favicon.png' },
 };

@@ -40,30 +40,36 @@ const iconBackground = `<rect width="96" height="96" fill="${PALETTES.light.tone
 // margin is in view box units. Android masks an adaptive icon to its central 61%.
 const IMAGES = [
   {
-    name: 'icon',
+    path: 'assets/icon.png',
     size: 1024,
     margin: -6,
     content: iconBackground + renderColoredVessels(PALETTES.light),
   },
-  { name: 'adaptive-icon', size: 1024, margin: 18, content: renderColoredVessels(PALETTES.light) },
   {
-    name: 'monochrome-icon',
+    path: 'assets/adaptive-icon.png',
+    size: 1024,
+    margin: 18,
+    content: renderColoredVessels(PALETTES.light),
+  },
+  {
+    path: 'assets/monochrome-icon.png',
     size: 1024,
     margin: 18,
     content: renderVessels(SILHOUETTE_COLORS, 2.4),
   },
   {
-    name: 'notification-icon',
+    path: 'assets/notification-icon.png',
     size: 96,
     margin: -14,
     content: renderVessels(SILHOUETTE_COLORS, 3.4),
   },
-  { name: 'splash-light', size: 1024, margin: 0, content: renderSplash(PALETTES.light) },
-  { name: 'splash-dark', size: 1024, margin: 0, content: renderSplash(PALETTES.dark) },
+  { path: 'assets/splash-light.png', size: 1024, margin: 0, content: renderSplash(PALETTES.light) },
+  { path: 'assets/splash-dark.png', size: 1024, margin: 0, content: renderSplash(PALETTES.dark) },
+  { path: 'dev/favicon.png', size: 48, margin: 0, content: renderSplash(PALETTES.light) },
 ];
 
-for (const { name, size, margin, content } of IMAGES) {
+for (const { path, size, margin, content } of IMAGES) {
   const viewBox = [-margin, -margin, 96 + 2 * margin, 96 + 2 * margin].join(' ');
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${size}" height="${size}" viewBox="${viewBox}">${content}</svg>`;
-  void sharp(Buffer.from(svg)).png().toFile(`assets/${name}.png`);
+  void sharp(Buffer.from(svg)).png().toFile(path);
 }

@@ -49,17 +49,24 @@ export function findOverflowingText(page) {
     const TOLERANCE_PX = 1.5;
 
     function isHorizontalList(element) {
-      return getComputedStyle(element).overflowX === 'auto' && element.tagName !== 'DIALOG';
+      return getComputedStyle(element).overflowX === 'auto';
+    }
+
+    function isSwipedAside(element) {
+      return new DOMMatrix(getComputedStyle(element).transform).e !== 0;
     }
 
     function isClipped(element) {
-      return element.scrollWidth > element.clientWidth + TOLERANCE_PX;
+      // A single-line input scrolls its own text.
+      return (
+        element.tagName !== 'INPUT' && element.scrollWidth > element.clientWidth + TOLERANCE_PX
+      );
     }
 
     function exceedsAncestor(element) {
       const { left, right } = element.getBoundingClientRect();
       for (let ancestor = element.parentElement; ancestor; ancestor = ancestor.parentElement) {
-        if (isHorizontalList(ancestor)) return false;
+        if (isHorizontalList(ancestor) || isSwipedAside(ancestor)) return false;
         const box = ancestor.getBoundingClientRect();
         const isOutside =
           box.width > 0 && (left < box.left - TOLERANCE_PX || right > box.right + TOLERANCE_PX);

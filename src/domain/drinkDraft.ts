@@ -14,14 +14,14 @@ export interface DrinkDraft {
   amountBeforeDeclineMl: number | null;
 }
 
-export interface DrinkContext {
+interface DrinkContext {
   unit: Unit;
   presetMl: number;
   /** The text of the "declined" chip in the current language. */
   declinedPhrase: string;
 }
 
-export interface DrinkValidation {
+interface DrinkValidation {
   /** Null when the draft has an error. */
   drink: Drink | null;
   amountError: VolumeError | null;
@@ -38,7 +38,7 @@ export function getTakenMl(amount: VolumeInput, unit: Unit): number {
 }
 
 /** Returns the amount that a fraction applies to: offeredMl, else the field, else the preset. */
-export function getFullPortionMl(draft: DrinkDraft, { unit, presetMl }: DrinkContext): number {
+function getFullPortionMl(draft: DrinkDraft, { unit, presetMl }: DrinkContext): number {
   if (draft.offeredMl !== null) return draft.offeredMl;
 
   const takenMl = getTakenMl(draft.amount, unit);

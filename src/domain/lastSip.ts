@@ -6,7 +6,7 @@ import type { Entry } from './schemas';
 import { shiftDay } from './time';
 import { getWeekStart } from './weeks';
 
-export type ElapsedTime =
+type ElapsedTime =
   { kind: 'justNow' } | { kind: 'minutes' | 'hours'; count: number } | { kind: 'date' };
 
 /** Returns the time of the latest entry above 0 ml. */

@@ -5,10 +5,10 @@ export const MAX_AGE = 130;
 export const MAX_TARGET_ML = 10_000;
 export const MAX_AMOUNT_ML = 3_000;
 export const MAX_INTERVAL_HOURS = 12;
-export const MAX_PATIENT_COUNT = 100;
+const MAX_PATIENT_COUNT = 100;
 
 /** Keeps a partition below 2 MB, the largest value that Android can read back. */
-export const MAX_WEEKLY_ENTRY_COUNT = 1_000;
+const MAX_WEEKLY_ENTRY_COUNT = 1_000;
 
 const STORAGE_LIMITS = {
   patientCount: MAX_PATIENT_COUNT,

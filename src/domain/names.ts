@@ -49,6 +49,7 @@ export function buildShortNames(patients: Patient[]): Map<string, string> {
     const duplicates = patients.filter(
       ({ name }) => name.toLowerCase() === patient.name.toLowerCase(),
     );
+    if (duplicates.length === 1) return patient.name;
     return `${patient.name} (${duplicates.indexOf(patient) + 1})`;
   }
 

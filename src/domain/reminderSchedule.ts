@@ -6,7 +6,7 @@ const SCHEDULED_DAY_OFFSETS = [0, 1, 2];
 export type ReminderWindow = Pick<Preferences, 'windowStart' | 'windowEnd'>;
 type ReminderSettings = ReminderWindow & Pick<Preferences, 'intervalHours'>;
 
-export interface PlannedNotification {
+interface PlannedNotification {
   fireAt: Date;
   /** Null for a notification that covers several patients. */
   patientId: string | null;

@@ -128,7 +128,7 @@ const useStyles = defineStyles((palette) => ({
     borderBottomWidth: 1.5,
     borderColor: palette.outline,
   },
-  fullWidthField: { flexBasis: '100%' },
+  fullWidthField: { flexBasis: '100%', flexWrap: 'wrap' },
   focusedField: { borderColor: palette.foreground },
   invalidField: { borderColor: palette.tones.red.text },
   inputBox: { flexShrink: 1, minWidth: MIN_TOUCH_SIZE },

@@ -36,7 +36,7 @@ export const PALETTES: Record<ColorScheme, Palette> = {
     scrim: '#16191B73',
     tones: {
       red: { solid: '#D9483B', text: '#B02E23', tint: '#FCE9E6' },
-      amber: { solid: '#C97F08', text: '#8A5500', tint: '#FCF0D8' },
+      amber: { solid: '#BF7807', text: '#8A5500', tint: '#FCF0D8' },
       green: { solid: '#33995A', text: '#1F7040', tint: '#E2F4E7' },
       aqua: { solid: '#0C98B3', text: '#086C80', tint: '#DCF3F8' },
       neutral: { solid: '#63625D', text: '#16191B', tint: '#F1EEE8' },

@@ -16,7 +16,7 @@ import { selectPatient } from '@/shared/store/selectors';
 import { runTransaction } from '@/shared/store/transactions';
 
 export type EntryEdits = Omit<Entry, 'id' | 'createdAt' | 'editedBy' | 'editedAt'>;
-export type NewEntry = Omit<Entry, 'caregiverName' | 'createdAt' | 'editedBy' | 'editedAt'>;
+type NewEntry = Omit<Entry, 'caregiverName' | 'createdAt' | 'editedBy' | 'editedAt'>;
 
 /** Reads the entry's partition, and returns it with the entry appended or replaced by id. */
 async function buildPartitionWith(
