@@ -2,7 +2,7 @@ import { buf as calculateCrc32 } from 'crc-32';
 import { strFromU8, unzipSync } from 'fflate';
 import * as v from 'valibot';
 
-import { EntrySchema, type Entry } from '@/domain/schemas';
+import type { Entry } from '@/domain/schemas';
 
 import {
   assertPatientFileSize,
@@ -17,6 +17,7 @@ import {
   type BackupContents,
   type BackupPatient,
 } from './backupFormat';
+import { decodeEntryTable } from './entryTable';
 
 const ZIP_SIGNATURE = 'PK';
 
@@ -85,11 +86,7 @@ function parseEntries(bytes: Uint8Array, { patient, entriesCrc32 }: BackupPatien
   if (calculateCrc32(bytes) !== entriesCrc32)
     throw new Error('The file does not match entriesCrc32');
 
-  const entries = v.parse(v.array(EntrySchema), JSON.parse(strFromU8(bytes)), { abortEarly: true });
-  if (entries.some((entry) => entry.patientId !== patient.id)) {
-    throw new Error(`An entry's patientId is not ${patient.id}`);
-  }
-  return entries;
+  return decodeEntryTable(bytes, patient.id);
 }
 
 /** Reads the manifest and checks the unpacked size of every patient's file. Throws a BackupError. */

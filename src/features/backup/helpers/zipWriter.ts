@@ -5,7 +5,7 @@ const COMPRESSION_LEVEL = 1;
 
 interface ZipWriter {
   /** Compresses the file at once, so that the caller can release its bytes. */
-  addFile(path: string, bytes: Uint8Array): void;
+  addFile(path: string, bytes: Uint8Array): { crc32: number };
   finish(): Uint8Array<ArrayBuffer>;
 }
 
@@ -30,6 +30,7 @@ export function createZipWriter(): ZipWriter {
       const file = new ZipDeflate(path, { level: COMPRESSION_LEVEL });
       zip.add(file);
       file.push(bytes, true);
+      return { crc32: file.crc };
     },
     finish() {
       zip.end();

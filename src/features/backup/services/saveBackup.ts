@@ -1,4 +1,3 @@
-import { buf as calculateCrc32 } from 'crc-32';
 import { strToU8 } from 'fflate';
 
 import { listFailedPartitions, listReadableEntries } from '@/domain/partitions';
@@ -20,6 +19,7 @@ import {
   type BackupContents,
   type ProgressListener,
 } from '../helpers/backupFormat';
+import { encodeEntryTable } from '../helpers/entryTable';
 import { createZipWriter } from '../helpers/zipWriter';
 
 interface BackupArchive {
@@ -57,13 +57,13 @@ export function buildBackupArchive(
       const partitions = await readPartitions(storage, idsByPatient.get(patient.id) ?? []);
       const entries = listReadableEntries(partitions);
       const path = formatEntriesPath(patient.id);
-      const fileBytes = strToU8(JSON.stringify(entries));
+      const fileBytes = encodeEntryTable(entries);
       assertPatientFileSize(path, fileBytes.length);
-      zipWriter.addFile(path, fileBytes);
+      const { crc32 } = zipWriter.addFile(path, fileBytes);
       entryCount += entries.length;
       contents.patients.push({
         patient,
-        entriesCrc32: calculateCrc32(fileBytes),
+        entriesCrc32: crc32,
         missingWeekStarts: listFailedPartitions(partitions).map(({ weekStart }) => weekStart),
       });
     }

@@ -44,7 +44,7 @@ it.each([
 });
 
 it.each([
-  [ENTRIES_PATH, '"amountMl":200', '"amountMl":900', 'damaged'],
+  [ENTRIES_PATH, '"water",200', '"water",900', 'damaged'],
   ['manifest.json', '"targetMl": 1000', '"targetMl": 9000', 'damaged'],
   ['manifest.json', '"version": 1', '"version": 99', 'newerVersion'],
 ])('rejects %s with %s changed to %s as %s', (path, originalText, changedText, expectedCode) => {
