@@ -19,6 +19,7 @@ export function createHeadlessServices(storage: KeyValueStorage): PlatformServic
       uses24HourClock: false,
       timeZone: null,
     }),
+    getFontScale: () => 1,
     setSystemAppearance: () => {},
     playHapticTap: async () => {},
     isScreenReaderEnabled: async () => false,

@@ -45,6 +45,8 @@ export function createBrowserServices(): PlatformServices {
     openSystemSettings,
     openExactAlarmSettings: null,
     getDeviceLocale,
+    // A browser has no font scale. The browser checks set this attribute when they enlarge text.
+    getFontScale: () => Number(document.documentElement.dataset.fontScale ?? 1),
     setSystemAppearance(appearance) {
       document.documentElement.style.colorScheme =
         appearance === 'system' ? 'light dark' : appearance;

@@ -5,11 +5,16 @@ export async function waitForLayout(page) {
   }
 }
 
-/** Simulates a 200% system font scale. Icons and avatar initials do not scale on a phone either. */
+/** Simulates a 200% system font scale. Icons do not scale on a phone either. */
 export async function doubleTextSize(page) {
   await page.evaluate(() => {
+    document.documentElement.dataset.fontScale = '2';
+    window.visualViewport.dispatchEvent(new Event('resize'));
+  });
+  await waitForLayout(page);
+  await page.evaluate(() => {
     const sizes = [...document.querySelectorAll('[dir], input, textarea')]
-      .filter((element) => !element.closest('[data-testid="avatar"]'))
+
       .map((element) => ({ element, style: getComputedStyle(element) }))
       .filter(({ style }) => style.fontFamily.includes('Figtree'))
       .map(({ element, style }) => ({

@@ -4,12 +4,15 @@ import { createHeadlessServices } from '@dev/headlessServices';
 import { createMemoryStorage } from '@dev/memoryStorage';
 import { act, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
-import { AppState, View } from 'react-native';
+import { AppState, Dimensions, View } from 'react-native';
 
 import { AppProviders } from '@/shared/providers/AppProviders';
 
 /** Longer than every animation. */
 const SETTLE_DURATION_MS = 300;
+
+// The preset's default window is as wide as a tablet.
+Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
 
 function FakeDateTimePicker(props) {
   return props.isVisible ? <View testID="date-time-picker" {...props} /> : null;

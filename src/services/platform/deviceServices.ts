@@ -1,7 +1,7 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { reloadAppAsync } from 'expo';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
-import { AccessibilityInfo, Appearance, Linking, Platform } from 'react-native';
+import { AccessibilityInfo, Appearance, Linking, PixelRatio, Platform } from 'react-native';
 
 import { confirmWithAlert } from './confirmWithAlert';
 import { DeviceDateTimePicker } from './DeviceDateTimePicker';
@@ -30,6 +30,7 @@ export function createDeviceServices(): PlatformServices {
     openSystemSettings: () => Linking.openSettings(),
     openExactAlarmSettings: hasExactAlarmSetting ? openExactAlarmSettings : null,
     getDeviceLocale,
+    getFontScale: () => PixelRatio.getFontScale(),
     setSystemAppearance: (appearance) =>
       Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
     playHapticTap: () => impactAsync(ImpactFeedbackStyle.Medium),

@@ -94,6 +94,7 @@ export interface PlatformServices {
   /** Null where the system has no exact-alarm setting. */
   openExactAlarmSettings: (() => Promise<void>) | null;
   getDeviceLocale(): DeviceLocale;
+  getFontScale(): number;
   /** Applies the appearance to system UI: alerts, pickers and the keyboard. */
   setSystemAppearance(appearance: Appearance): void;
   playHapticTap(): Promise<void>;

@@ -6,6 +6,7 @@ import { MAX_AMOUNT_ML } from '@/domain/limits';
 import { stepVolume, type VolumeError, type VolumeInput } from '@/domain/volume';
 import { describeVolumeError } from '@/i18n/phrases';
 
+import { useFontScale } from '../hooks/useFontScale';
 import { useFormatter } from '../hooks/useStoreState';
 import { AppText } from '../primitives/AppText';
 import { ErrorText } from '../primitives/ErrorText';
@@ -14,8 +15,8 @@ import { defineStyles } from '../theme/defineStyles';
 import { MAX_FONT_SCALE, MIN_TOUCH_SIZE, SPACE, TYPOGRAPHY } from '../theme/tokens';
 
 const STEP_BUTTON_SIZE = 56;
-/** A taller amount no longer fits between the buttons, which then move below it. */
-const MAX_INLINE_HEIGHT = TYPOGRAPHY.amount.lineHeight * 1.1;
+/** A larger amount no longer fits between the buttons, which then move below it. */
+const MAX_INLINE_FONT_SCALE = 1.1;
 
 interface AmountStepperProps {
   input: VolumeInput;
@@ -29,7 +30,7 @@ export function AmountStepper({ input, error, onChange }: AmountStepperProps): R
   const styles = useStyles();
   const formatter = useFormatter();
   const [isFocused, setIsFocused] = useState(false);
-  const [isTextEnlarged, setIsTextEnlarged] = useState(false);
+  const isTextEnlarged = useFontScale() > MAX_INLINE_FONT_SCALE;
   const { unit } = formatter;
   const text = formatter.formatVolumeInput(input);
 
@@ -62,15 +63,7 @@ export function AmountStepper({ input, error, onChange }: AmountStepperProps): R
         >
           <View style={styles.inputBox}>
             {/* An invisible copy of the text sizes the input, which keeps the unit beside it. */}
-            <AppText
-              aria-hidden
-              preset="amount"
-              numberOfLines={1}
-              onLayout={({ nativeEvent }) =>
-                setIsTextEnlarged(nativeEvent.layout.height > MAX_INLINE_HEIGHT)
-              }
-              style={styles.sizer}
-            >
+            <AppText aria-hidden preset="amount" numberOfLines={1} style={styles.sizer}>
               {text === '' ? '0' : text}
             </AppText>
             <TextInput
@@ -123,7 +116,6 @@ const useStyles = defineStyles((palette) => ({
     alignItems: 'flex-end',
     justifyContent: 'center',
     flexGrow: 1,
-    flexShrink: 1,
     flexBasis: 0,
     borderBottomWidth: 1.5,
     borderColor: palette.outline,

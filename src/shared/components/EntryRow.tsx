@@ -15,6 +15,7 @@ import {
 import { useFormatter } from '../hooks/useStoreState';
 import { AppText } from '../primitives/AppText';
 import { IconBadge } from '../primitives/IconBadge';
+import { RowText } from '../primitives/RowText';
 import { Touchable } from '../primitives/Touchable';
 import { layout } from '../theme/layout';
 import { SPACE } from '../theme/tokens';
@@ -64,13 +65,11 @@ export function EntryRow({
       <IconBadge glyph={entry.fluidType} />
       <View style={layout.fill}>
         <View style={[layout.splitRow, styles.line]}>
-          <AppText preset="bodyStrong" style={layout.wrappingText}>
-            {patientName ?? fluidName}
-          </AppText>
+          <RowText preset="bodyStrong">{patientName ?? fluidName}</RowText>
           <VolumeText amountMl={entry.amountMl} offeredMl={entry.offeredMl} />
         </View>
         <View style={[layout.splitRow, styles.line]}>
-          <AppText preset="secondary" color="muted" style={layout.wrappingText}>
+          <RowText preset="secondary" color="muted">
             {patientName !== undefined && `${fluidName} · `}
             {hasShortNote && (
               <>
@@ -85,7 +84,7 @@ export function EntryRow({
               </>
             )}
             {attribution}
-          </AppText>
+          </RowText>
           <AppText preset="secondary" color="muted">
             {time}
           </AppText>

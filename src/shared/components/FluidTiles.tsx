@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { FLUID_TYPES, type FluidType } from '@/domain/schemas';
 
+import { useFontScale } from '../hooks/useFontScale';
 import { AppText } from '../primitives/AppText';
 import { Icon } from '../primitives/Icon';
 import { MIN_TOUCH_SIZE, SPACE } from '../theme/tokens';
@@ -21,6 +22,8 @@ interface FluidTilesProps {
 
 export function FluidTiles({ selectedType, getLabel, onPress }: FluidTilesProps): ReactElement {
   const { t } = useTranslation();
+  // A common minimum width makes the tiles equal, and wraps them when the text is enlarged.
+  const minWidth = MIN_TOUCH_SIZE * useFontScale();
   const gap = useWindowDimensions().width < NARROW_WINDOW_WIDTH ? SPACE.xs : 6;
   return (
     <View style={[styles.row, { gap }]}>
@@ -35,7 +38,7 @@ export function FluidTiles({ selectedType, getLabel, onPress }: FluidTilesProps)
             onPress={() => onPress(fluidType)}
           >
             <Icon glyph={fluidType} size={22} color={color} />
-            <AppText preset="captionStrong" color={color} style={styles.label}>
+            <AppText preset="captionStrong" color={color} style={[styles.label, { minWidth }]}>
               {t(`fluids.${fluidType}`)}
             </AppText>
           </Tile>
@@ -47,9 +50,7 @@ export function FluidTiles({ selectedType, getLabel, onPress }: FluidTilesProps)
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap' },
-  // The minimum width makes the tiles equal until enlarged text needs more.
   label: {
-    minWidth: MIN_TOUCH_SIZE,
     paddingTop: 2,
     paddingHorizontal: SPACE.xs,
     textAlign: 'center',

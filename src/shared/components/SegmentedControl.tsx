@@ -13,6 +13,8 @@ interface SegmentedControlProps<Value> {
   values: readonly Value[];
   selectedValue: Value;
   getLabel?: (value: Value) => string;
+  /** Sizes the control to its labels. On a phone, growing segments claim the whole row. */
+  isCompact?: boolean;
   onChange: (value: Value) => void;
 }
 
@@ -21,6 +23,7 @@ export function SegmentedControl<Value extends string | number>({
   values,
   selectedValue,
   getLabel = String,
+  isCompact = false,
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
@@ -35,7 +38,7 @@ export function SegmentedControl<Value extends string | number>({
             label={getLabel(value)}
             aria-checked={isSelected}
             onPress={() => onChange(value)}
-            style={styles.segment}
+            style={[styles.segment, !isCompact && styles.growingSegment]}
           >
             <View style={[styles.pill, isSelected && styles.selectedPill]}>
               <AppText
@@ -63,7 +66,8 @@ const useStyles = defineStyles((palette) => ({
     borderColor: palette.divider,
     backgroundColor: palette.cardBackground,
   },
-  segment: { flexGrow: 1, flexShrink: 1, padding: SEGMENT_INSET },
+  segment: { flexShrink: 1, padding: SEGMENT_INSET },
+  growingSegment: { flexGrow: 1 },
   pill: {
     minHeight: 42,
     justifyContent: 'center',

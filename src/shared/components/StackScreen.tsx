@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { AppText } from '../primitives/AppText';
 import { IconButton } from '../primitives/IconButton';
+import { RowText } from '../primitives/RowText';
 import { layout } from '../theme/layout';
 import { SPACE } from '../theme/tokens';
 import { ActionFooter } from './ActionFooter';
@@ -45,9 +45,9 @@ export function StackScreen({
           onPress={() => router.back()}
         />
         <View style={[layout.splitRow, layout.fill]}>
-          <AppText role="heading" preset="heading" style={layout.wrappingText}>
+          <RowText role="heading" preset="heading">
             {title}
-          </AppText>
+          </RowText>
           {actions && <View style={styles.actions}>{actions}</View>}
         </View>
       </View>

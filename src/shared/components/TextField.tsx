@@ -67,7 +67,7 @@ export function TextField({
 }
 
 const useStyles = defineStyles((palette) => ({
-  box: { flexDirection: 'row', alignItems: 'center', flexGrow: 1, flexBasis: 150, flexShrink: 1 },
+  box: { flexDirection: 'row', alignItems: 'center', flexGrow: 1, flexBasis: 150 },
   input: {
     flex: 1,
     minWidth: 0,

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { getInitials } from '@/domain/names';
 import type { Tone } from '@/domain/progress';
 
+import { useIsLargeText } from '../hooks/useFontScale';
 import { RADIUS } from '../theme/tokens';
 import { usePalette } from '../theme/usePalette';
 import { AppText } from './AppText';
@@ -13,10 +14,12 @@ interface AvatarProps {
   tone?: Tone;
 }
 
-export function Avatar({ name, tone = 'neutral' }: AvatarProps): ReactElement {
+export function Avatar({ name, tone = 'neutral' }: AvatarProps): ReactElement | null {
   const { tint } = usePalette().tones[tone];
+  const isLargeText = useIsLargeText();
+  if (isLargeText) return null;
   return (
-    <View testID="avatar" style={[styles.avatar, { backgroundColor: tint }]}>
+    <View style={[styles.avatar, { backgroundColor: tint }]}>
       <AppText aria-hidden allowFontScaling={false} preset="badge" color={tone}>
         {getInitials(name)}
       </AppText>

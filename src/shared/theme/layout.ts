@@ -29,8 +29,6 @@ export const layout = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACE.sm,
   },
-  /** Text in a splitRow that wraps beside the other item, until it would become too narrow. */
-  wrappingText: { flexGrow: 1, flexBasis: 120 },
   wrappingRow: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
   /** Chips have vertical spacing inside their own touch area. */
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },

@@ -9,6 +9,7 @@ import { VolumeText } from '@/shared/components/VolumeText';
 import { useFormatter, useNow } from '@/shared/hooks/useStoreState';
 import { AppText } from '@/shared/primitives/AppText';
 import { Avatar } from '@/shared/primitives/Avatar';
+import { RowText } from '@/shared/primitives/RowText';
 import { Touchable } from '@/shared/primitives/Touchable';
 import { layout } from '@/shared/theme/layout';
 import { SPACE } from '@/shared/theme/tokens';
@@ -53,10 +54,8 @@ export function HandoverRow({ summary }: HandoverRowProps): ReactElement {
     >
       <Avatar name={patient.name} tone={todayProgress?.tone} />
       <View style={layout.fill}>
-        <View style={layout.splitRow}>
-          <AppText preset="bodyStrong" style={layout.wrappingText}>
-            {patient.name}
-          </AppText>
+        <View style={[layout.splitRow, styles.nameLine]}>
+          <RowText preset="bodyStrong">{patient.name}</RowText>
           {isComplete && <VolumeText amountMl={summary.totalMl} />}
         </View>
         <View style={layout.splitRow}>
@@ -86,6 +85,7 @@ export function HandoverRow({ summary }: HandoverRowProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  nameLine: { alignItems: 'flex-start' },
   details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.sm },
   row: { flexDirection: 'row', gap: SPACE.md, paddingHorizontal: 14, paddingVertical: SPACE.md },
 });

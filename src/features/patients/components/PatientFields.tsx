@@ -46,6 +46,7 @@ export function PatientFields({
         accessory={
           <SegmentedControl
             label={t('patientForm.targetUnit')}
+            isCompact
             values={UNITS}
             selectedValue={draft.targetUnit}
             onChange={(targetUnit) => updateDraft({ targetUnit })}

@@ -58,6 +58,7 @@ export function SettingsScreen(): ReactElement {
               control={
                 <SegmentedControl
                   label={t('settings.displayUnit')}
+                  isCompact
                   values={UNITS}
                   selectedValue={preferences.displayUnit}
                   onChange={(displayUnit) =>
