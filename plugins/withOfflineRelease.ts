@@ -4,6 +4,7 @@ import { dirname, join } from 'node:path';
 import {
   AndroidConfig,
   withAndroidManifest,
+  withAppDelegate,
   withDangerousMod,
   withEntitlementsPlist,
   withPlugins,
@@ -37,6 +38,21 @@ const ANDROID_FILES = {
   'app/src/main/res/xml/data_extraction_rules.xml': DATA_EXTRACTION_RULES,
 };
 
+// AsyncStorage keeps its database in this directory. It tries to exclude the database itself, but
+// through a URL without the file scheme, and it ignores the result.
+const EXCLUDE_FROM_BACKUP_SWIFT = `
+    do {
+      var supportURL = try FileManager.default.url(
+        for: .applicationSupportDirectory, in: .userDomainMask, appropriateFor: nil, create: true)
+      var resourceValues = URLResourceValues()
+      resourceValues.isExcludedFromBackup = true
+      try supportURL.setResourceValues(resourceValues)
+    } catch {
+      NSLog("Cannot exclude Application Support from backup: %@", error.localizedDescription)
+    }
+`;
+const LAUNCH_METHOD_PATTERN = /didFinishLaunchingWithOptions launchOptions:[^{]*\{/;
+
 const withAndroidFiles: ConfigPlugin = (config) =>
   withDangerousMod(config, [
     'android',
@@ -69,11 +85,30 @@ const withoutPushEntitlement: ConfigPlugin = (config) =>
     return modConfig;
   });
 
+const withoutICloudBackup: ConfigPlugin = (config) =>
+  withAppDelegate(config, (modConfig) => {
+    const { contents } = modConfig.modResults;
+    if (contents.includes(EXCLUDE_FROM_BACKUP_SWIFT)) return modConfig;
+    if (!LAUNCH_METHOD_PATTERN.test(contents)) {
+      throw new Error('AppDelegate.swift has no didFinishLaunchingWithOptions method');
+    }
+    modConfig.modResults.contents = contents.replace(
+      LAUNCH_METHOD_PATTERN,
+      (signature) => signature + EXCLUDE_FROM_BACKUP_SWIFT,
+    );
+    return modConfig;
+  });
+
 /**
  * Closes the ways in which a default build could send data off the device. List it before
  * expo-notifications: mods run in reverse order, and that plugin adds the push entitlement.
  */
 const withOfflineRelease: ConfigPlugin = (config) =>
-  withPlugins(config, [withAndroidFiles, withApplicationAttributes, withoutPushEntitlement]);
+  withPlugins(config, [
+    withAndroidFiles,
+    withApplicationAttributes,
+    withoutPushEntitlement,
+    withoutICloudBackup,
+  ]);
 
 export default withOfflineRelease;

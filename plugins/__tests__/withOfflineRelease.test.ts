@@ -73,6 +73,12 @@ describe('check 12, offline use: the prebuild output', () => {
     );
   });
 
+  it('excludes the database from iCloud backup before React Native starts', () => {
+    expect(readOutput('ios/Carafe/AppDelegate.swift')).toMatch(
+      /didFinishLaunchingWithOptions.*isExcludedFromBackup = true.*startReactNative/s,
+    );
+  });
+
   it('has no push entitlement', () => {
     expect(readOutput('ios/Carafe/Carafe.entitlements')).not.toContain('aps-environment');
   });
