@@ -5,5 +5,5 @@ module.exports = {
   version,
   slug: 'carafe-preview',
   platforms: ['web'],
-  web: { favicon: './favicon.png' },
+  web: { favicon: require.resolve('./favicon.png') },
 };

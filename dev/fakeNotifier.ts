@@ -57,6 +57,10 @@ export function createFakeNotifier({
         (item) => item.patientId !== patientId && item.patientId !== null,
       );
     },
+    async dismissSuperseded() {
+      const newestByPatient = new Map(notifier.delivered.map((item) => [item.patientId, item]));
+      notifier.delivered = [...newestByPatient.values()];
+    },
     subscribeToTaps(listener) {
       tapListener = listener;
       for (const patientId of launchTaps.splice(0)) listener(patientId);

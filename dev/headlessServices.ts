@@ -1,4 +1,6 @@
 import type { KeyValueStorage, PlatformServices } from '@/services/platform/types';
+import { loadInitialData } from '@/shared/store/loading';
+import { createRuntime, type Runtime } from '@/shared/store/runtime';
 
 import { createFakeNotifier } from './fakeNotifier';
 
@@ -25,6 +27,15 @@ export function createHeadlessServices(storage: KeyValueStorage): PlatformServic
     isScreenReaderEnabled: async () => false,
     moveAccessibilityFocus: () => {},
     reloadApp: async () => {},
-    logError: (error) => console.warn(error),
+    logError: () => {},
   };
 }
+
+/** Starts the app's services on storage, without a user interface. */
+export async function startRuntime(storage: KeyValueStorage): Promise<Runtime> {
+  const runtime = createRuntime(createHeadlessServices(storage));
+  await loadInitialData(runtime);
+  return runtime;
+}
+
+export async function ignoreProgress(): Promise<void> {}

@@ -43,8 +43,8 @@ function createSlowStorage(): KeyValueStorage {
   };
 }
 
-function rejectStorageCall(): Promise<never> {
-  return Promise.reject(new Error('Simulated storage failure'));
+function rejectCall(): Promise<never> {
+  return Promise.reject(new Error('Simulated failure'));
 }
 
 const SCENARIOS: Record<string, () => Partial<PlatformServices>> = {
@@ -68,8 +68,18 @@ const SCENARIOS: Record<string, () => Partial<PlatformServices>> = {
     notifier: createFakeNotifier({ permission: 'denied' }),
   }),
   'slow-save': () => ({ storage: createSlowStorage() }),
-  'save-error': () => ({ storage: { ...createFamilyStorage(), setMany: rejectStorageCall } }),
-  'load-error': () => ({ storage: { ...createFamilyStorage(), getItem: rejectStorageCall } }),
+  'save-error': () => ({ storage: { ...createFamilyStorage(), setMany: rejectCall } }),
+  'load-error': () => ({ storage: { ...createFamilyStorage(), getItem: rejectCall } }),
+  'print-error': () => ({ storage: createFamilyStorage(), printHtml: rejectCall }),
+  'render-error': () => ({
+    DateTimePicker() {
+      throw new Error('Simulated render error');
+    },
+  }),
+  'schedule-error': () => ({
+    storage: createMemoryStorage(buildSample(FAMILY_PROFILES, { remindersEnabled: true })),
+    notifier: { ...createFakeNotifier(), schedule: rejectCall },
+  }),
   'invalid-patients': () => ({
     storage: createStorageWithRawValues({}, [PATIENTS_KEY], '[{"id":'),
   }),

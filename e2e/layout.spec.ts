@@ -10,15 +10,25 @@ for (const locale of ['en-US', 'es-US']) {
     test.use({ locale, viewport: { width: 320, height: 568 } });
 
     for (const [stateName, state] of ALL_STATES) {
-      test(`${stateName} passes the layout audit at 100% and 200% text`, async ({ page }) => {
+      test(`${stateName} does not overflow at 100% or 200% text`, async ({ page }) => {
         await openState(page, state);
+        expect(await findOverflowingText(page), 'at 100%').toEqual([]);
 
-        expect.soft(await findSmallTouchTargets(page), 'touch targets').toEqual([]);
-        expect.soft(await findOverflowingText(page), 'overflow at 100%').toEqual([]);
         await doubleTextSize(page);
-        expect.soft(await findOverflowingText(page), 'overflow at 200%').toEqual([]);
+
+        expect(await findOverflowingText(page), 'at 200%').toEqual([]);
       });
     }
+  });
+}
+
+for (const [stateName, state] of ALL_STATES) {
+  test(`${stateName} has no touch target below 48`, async ({ page }) => {
+    await page.setViewportSize({ width: 320, height: 568 });
+
+    await openState(page, state);
+
+    expect(await findSmallTouchTargets(page)).toEqual([]);
   });
 }
 

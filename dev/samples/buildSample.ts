@@ -29,15 +29,14 @@ const DRINKS: { fluidType: FluidType; amountMl: number; offeredMl?: number; note
   { fluidType: 'other', amountMl: 120 },
 ];
 
-function listDrinks(totalMl: number, rotation: number): typeof DRINKS {
+function listDrinks(totalMl: number, firstIndex: number): typeof DRINKS {
   const drinks: typeof DRINKS = [];
   let remainingMl = totalMl;
-  while (remainingMl > 0) {
-    for (const drink of [...DRINKS.slice(rotation), ...DRINKS.slice(0, rotation)]) {
-      if (remainingMl > 0)
-        drinks.push({ ...drink, amountMl: Math.min(drink.amountMl, remainingMl) });
-      remainingMl -= drink.amountMl;
-    }
+  for (let index = firstIndex; remainingMl > 0; index += 1) {
+    const drink = DRINKS[index % DRINKS.length];
+    if (!drink) throw new Error('DRINKS is empty');
+    drinks.push({ ...drink, amountMl: Math.min(drink.amountMl, remainingMl) });
+    remainingMl -= drink.amountMl;
   }
   return drinks;
 }

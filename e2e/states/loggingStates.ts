@@ -26,6 +26,7 @@ export const LOGGING_STATES = {
     },
   },
   'patients-reminders-stopped': { scenario: 'permission-revoked' },
+  'patients-reminders-failed': { scenario: 'schedule-error' },
   'patients-invalid-week': { scenario: 'invalid-week' },
   'quick-add': { scenario: 'family', arrange: (app) => app.openQuickAdd('Rosa Marín') },
   'quick-add-half': {

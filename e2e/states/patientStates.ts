@@ -28,6 +28,13 @@ export const PATIENT_STATES = {
       await app.waitForText('common.cancel');
     },
   },
+  'patient-discard': {
+    async arrange(app) {
+      await app.clickButton('patients.add');
+      await app.fillField('patientForm.name', 'Rosa');
+      await app.clickButton('common.back');
+    },
+  },
   detail: { scenario: 'ward', arrange: (app) => app.clickButtonStartingWith('Rosa Marín') },
   'detail-limit': {
     scenario: 'ward',
@@ -54,6 +61,13 @@ export const PATIENT_STATES = {
       await openReport(app);
       await app.getControl('radio', 'common.today').click();
       await app.captureDownload('report.saveCsv');
+    },
+  },
+  'report-print-failed': {
+    scenario: 'print-error',
+    async arrange(app) {
+      await openReport(app);
+      await app.clickButton('common.print');
     },
   },
   'report-invalid-week': { scenario: 'invalid-week', arrange: openReport },

@@ -83,6 +83,18 @@ export const SETTINGS_STATES = {
       await app.waitForText('restore.doneTitle');
     },
   },
+  'restore-nothing-to-add': {
+    scenario: 'family',
+    async arrange(app) {
+      await app.openSetting('backup.title');
+      const download = await app.captureDownload('backup.action');
+      await app.clickButton('common.done');
+      await app.openSetting('restore.title');
+      await app.chooseBackupFile(await download.path());
+      await app.waitForText('restore.nothingTitle');
+    },
+  },
+  'render-error': { scenario: 'render-error', path: '/settings' },
   'load-failed': { scenario: 'load-error' },
   'load-invalid': { scenario: 'invalid-patients' },
   'load-newer-schema': { scenario: 'newer-schema' },

@@ -13,7 +13,7 @@ export async function doubleTextSize(page) {
   });
   await waitForLayout(page);
   await page.evaluate(() => {
-    const sizes = [...document.querySelectorAll('[dir], input, textarea')]
+    const sizes = [...document.querySelectorAll('[dir], [dir] span')]
 
       .map((element) => ({ element, style: getComputedStyle(element) }))
       .filter(({ style }) => style.fontFamily.includes('Figtree'))
@@ -62,10 +62,9 @@ export function findOverflowingText(page) {
     }
 
     function isClipped(element) {
-      // A single-line input scrolls its own text.
-      return (
-        element.tagName !== 'INPUT' && element.scrollWidth > element.clientWidth + TOLERANCE_PX
-      );
+      // A text input scrolls its own text, but an amount must fit.
+      const isTextInput = element.tagName === 'INPUT' && element.inputMode !== 'decimal';
+      return !isTextInput && element.scrollWidth > element.clientWidth + TOLERANCE_PX;
     }
 
     function exceedsAncestor(element) {

@@ -10,6 +10,8 @@ export interface DrinkDraft {
   amount: VolumeInput;
   offeredMl: number | null;
   note: string;
+  /** Whether the last valid amount was 0. It holds while the field is cleared for retyping. */
+  isZero: boolean;
   /** The amount to restore when the "declined" chip is deselected. */
   amountBeforeDeclineMl: number | null;
 }
@@ -29,7 +31,13 @@ interface DrinkValidation {
 }
 
 export function createDrinkDraft({ amountMl, offeredMl, note }: Drink): DrinkDraft {
-  return { amount: { kind: 'exact', amountMl }, offeredMl, note, amountBeforeDeclineMl: null };
+  return {
+    amount: { kind: 'exact', amountMl },
+    offeredMl,
+    note,
+    isZero: amountMl === 0,
+    amountBeforeDeclineMl: null,
+  };
 }
 
 /** Returns the amount in ml, or 0 while the field is invalid. */
@@ -45,11 +53,8 @@ function getFullPortionMl(draft: DrinkDraft, { unit, presetMl }: DrinkContext): 
   return takenMl > 0 ? takenMl : presetMl;
 }
 
-export function isDraftDeclined(
-  draft: DrinkDraft,
-  { unit, declinedPhrase }: DrinkContext,
-): boolean {
-  return getTakenMl(draft.amount, unit) === 0 && hasPhrase(draft.note, declinedPhrase);
+export function isDraftDeclined(draft: DrinkDraft, { declinedPhrase }: DrinkContext): boolean {
+  return draft.isZero && hasPhrase(draft.note, declinedPhrase);
 }
 
 export function isFractionSelected(
@@ -70,11 +75,18 @@ export function setAmount(
   context: DrinkContext,
 ): DrinkDraft {
   const { unit, declinedPhrase } = context;
-  const takenMl = getTakenMl(amount, unit);
+  const takenMl = parseVolume(amount, unit, MAX_AMOUNT_ML).value;
+  if (takenMl === null) return { ...draft, amount };
+
   const isPartial =
     draft.offeredMl !== null &&
     convertToDisplayAmount(takenMl, unit) < convertToDisplayAmount(draft.offeredMl, unit);
-  const nextDraft = { ...draft, amount, offeredMl: isPartial ? draft.offeredMl : null };
+  const nextDraft = {
+    ...draft,
+    amount,
+    isZero: takenMl === 0,
+    offeredMl: isPartial ? draft.offeredMl : null,
+  };
 
   if (takenMl > 0 && isDraftDeclined(draft, context)) {
     return {
@@ -106,6 +118,7 @@ export function toggleDeclined(draft: DrinkDraft, context: DrinkContext): DrinkD
   return {
     amount: { kind: 'exact', amountMl: 0 },
     offeredMl: getFullPortionMl(draft, context),
+    isZero: true,
     note: addPhrase(draft.note, context.declinedPhrase),
     amountBeforeDeclineMl: takenMl > 0 ? takenMl : null,
   };

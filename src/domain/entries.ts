@@ -4,6 +4,11 @@ export function isDeclined(entry: Entry): boolean {
   return entry.amountMl === 0;
 }
 
+export function countDrinks(entries: Entry[]): { drinkCount: number; declinedCount: number } {
+  const declinedCount = entries.filter(isDeclined).length;
+  return { drinkCount: entries.length - declinedCount, declinedCount };
+}
+
 /** Sums the amounts taken. Every total in the app, on screen or exported, comes from here. */
 export function calculateTotalMl(entries: Entry[]): number {
   return entries.reduce((totalMl, entry) => totalMl + entry.amountMl, 0);

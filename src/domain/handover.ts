@@ -1,6 +1,6 @@
 import { subHours } from 'date-fns/subHours';
 
-import { calculateTotalMl, isDeclined, sortOldestFirst } from './entries';
+import { calculateTotalMl, countDrinks, sortOldestFirst } from './entries';
 import { findLastSipAt } from './lastSip';
 import { getPatientPartitions, queryEntries, type EntryQuery } from './partitions';
 import { listPatientDays, type CareLog } from './patientOrder';
@@ -10,6 +10,7 @@ import { shiftDay } from './time';
 
 export interface PatientHandover extends EntryQuery {
   patient: Patient;
+  distinctName: string;
   totalMl: number;
   drinkCount: number;
   declinedCount: number;
@@ -33,15 +34,14 @@ function listCaregiverNames(entries: Entry[]): string[] {
 export function summarizeHandover(log: CareLog, now: Date, hourCount: number): Handover {
   // now advances once a minute, so the range extends past it to include the newest entries.
   const range = { start: subHours(now, hourCount), end: shiftDay(now, 1) };
-  const patients = listPatientDays(log, now).map(({ patient, progress }) => {
+  const patients = listPatientDays(log, now).map(({ patient, distinctName, progress }) => {
     const query = queryEntries(getPatientPartitions(log.partitions, patient.id), range);
-    const declinedCount = query.entries.filter(isDeclined).length;
     return {
       ...query,
       patient,
       totalMl: calculateTotalMl(query.entries),
-      drinkCount: query.entries.length - declinedCount,
-      declinedCount,
+      ...countDrinks(query.entries),
+      distinctName,
       lastSipAt: findLastSipAt(query.entries),
       caregiverNames: listCaregiverNames(query.entries),
       todayProgress: progress,

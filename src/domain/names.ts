@@ -21,27 +21,29 @@ export function getInitials(name: string): string {
   return getInitial(firstName) + lastInitial;
 }
 
-/** Returns the labels for a patient, from the shortest to the most specific. */
-function listLabelCandidates({ name, cardNote }: Patient): string[] {
-  const { firstName, lastInitial } = splitName(name);
-  return [
-    firstName,
-    lastInitial === '' ? firstName : `${firstName} ${lastInitial}.`,
-    name,
-    cardNote === '' ? name : `${name} (${cardNote})`,
-  ];
+function listFullLabels({ name, cardNote }: Patient): string[] {
+  return cardNote === '' ? [name] : [name, `${name} (${cardNote})`];
 }
 
-/** Returns, by patient id, the shortest label that no other patient shares. */
-export function buildShortNames(patients: Patient[]): Map<string, string> {
+function listShortLabels(patient: Patient): string[] {
+  const { firstName, lastInitial } = splitName(patient.name);
+  const abbreviations = lastInitial === '' ? [] : [firstName, `${firstName} ${lastInitial}.`];
+  return [...abbreviations, ...listFullLabels(patient)];
+}
+
+/** Returns, by patient id, the first of listLabels that no other patient shares. */
+function buildUniqueLabels(
+  patients: Patient[],
+  listLabels: (patient: Patient) => string[],
+): Map<string, string> {
   const useCounts = new Map<string, number>();
   for (const patient of patients) {
-    const labels = new Set(listLabelCandidates(patient).map((label) => label.toLowerCase()));
+    const labels = new Set(listLabels(patient).map((label) => label.toLowerCase()));
     for (const label of labels) useCounts.set(label, (useCounts.get(label) ?? 0) + 1);
   }
 
-  function getShortName(patient: Patient): string {
-    const uniqueLabel = listLabelCandidates(patient).find(
+  function getUniqueLabel(patient: Patient): string {
+    const uniqueLabel = listLabels(patient).find(
       (label) => useCounts.get(label.toLowerCase()) === 1,
     );
     if (uniqueLabel !== undefined) return uniqueLabel;
@@ -53,5 +55,15 @@ export function buildShortNames(patients: Patient[]): Map<string, string> {
     return `${patient.name} (${duplicates.indexOf(patient) + 1})`;
   }
 
-  return new Map(patients.map((patient) => [patient.id, getShortName(patient)]));
+  return new Map(patients.map((patient) => [patient.id, getUniqueLabel(patient)]));
+}
+
+/** Returns, by patient id, the shortest name that identifies the patient. */
+export function buildShortNames(patients: Patient[]): Map<string, string> {
+  return buildUniqueLabels(patients, listShortLabels);
+}
+
+/** Returns, by patient id, the full name. Identical names gain the card note or a number. */
+export function buildDistinctNames(patients: Patient[]): Map<string, string> {
+  return buildUniqueLabels(patients, listFullLabels);
 }

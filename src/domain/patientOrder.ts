@@ -1,6 +1,7 @@
 import { summarizeDay, type DaySummary } from './daySummaries';
+import { buildDistinctNames } from './names';
 import { getPatientPartitions, type PartitionsByPatient } from './partitions';
-import type { Progress } from './progress';
+import { isOverLimit, type Progress } from './progress';
 import type { Patient, Unit } from './schemas';
 
 /** What the totals of all patients are calculated from. */
@@ -12,6 +13,8 @@ export interface CareLog {
 
 export interface PatientDay extends DaySummary {
   patient: Patient;
+  /** The patient's name, extended if another patient has the same one. */
+  distinctName: string;
 }
 
 const SORT_RANK = { overLimit: 0, unavailable: 1, goal: 2, withinLimit: 3 };
@@ -19,7 +22,7 @@ const SORT_RANK = { overLimit: 0, unavailable: 1, goal: 2, withinLimit: 3 };
 function getSortRank(progress: Progress | null): number {
   if (progress === null) return SORT_RANK.unavailable;
   if (progress.targetType === 'goal') return SORT_RANK.goal;
-  return progress.balance?.kind === 'overLimit' ? SORT_RANK.overLimit : SORT_RANK.withinLimit;
+  return isOverLimit(progress) ? SORT_RANK.overLimit : SORT_RANK.withinLimit;
 }
 
 function comparePatientDays(first: PatientDay, second: PatientDay): number {
@@ -30,10 +33,15 @@ function comparePatientDays(first: PatientDay, second: PatientDay): number {
 
 /** Summarizes day for every patient, in card order: by SORT_RANK, lowest percent, then sortKey. */
 export function listPatientDays({ patients, partitions, unit }: CareLog, day: Date): PatientDay[] {
+  const distinctNames = buildDistinctNames(patients);
   return patients
     .map((patient) => {
       const log = { patient, partitions: getPatientPartitions(partitions, patient.id), unit };
-      return { ...summarizeDay(log, day), patient };
+      return {
+        ...summarizeDay(log, day),
+        patient,
+        distinctName: distinctNames.get(patient.id) ?? patient.name,
+      };
     })
     .sort(comparePatientDays);
 }

@@ -31,6 +31,10 @@ export function getZone(percent: number): Zone {
   return 'red';
 }
 
+export function isOverLimit(progress: Progress): boolean {
+  return progress.balance?.kind === 'overLimit';
+}
+
 /** Compares totalMl with a goal or a limit. Every view takes its percent and tone from here. */
 export function calculateProgress(
   { targetMl, targetType }: Target,

@@ -12,7 +12,7 @@ const STEP_SIZE: Record<Unit, number> = { ml: 10, oz: 0.5 };
  */
 export type VolumeInput = { kind: 'exact'; amountMl: number } | { kind: 'typed'; text: string };
 
-export type VolumeError = NumberError | 'zero' | 'tooLarge';
+export type VolumeError = NumberError | 'zero' | 'tooSmall' | 'tooLarge';
 
 export function convertToMl(amount: number, unit: Unit): number {
   // Two typed decimals times 29.5735 have at most six decimals, so this removes only noise.
@@ -28,6 +28,11 @@ export function convertToDisplayAmount(amountMl: number, unit: Unit): number {
   return roundHalfUp(convertFromMl(amountMl, unit), DISPLAY_DECIMAL_COUNT[unit]);
 }
 
+/** Returns the smallest amount above 0 that unit can display. */
+export function getMinimumMl(unit: Unit): number {
+  return convertToMl(10 ** -DISPLAY_DECIMAL_COUNT[unit], unit);
+}
+
 /** Returns the input in ml, from 0 to maximumMl. */
 export function parseVolume(
   input: VolumeInput,
@@ -40,6 +45,7 @@ export function parseVolume(
   if (parsed.error !== null) return parsed;
 
   const amountMl = convertToMl(parsed.value, unit);
+  if (amountMl > 0 && amountMl < getMinimumMl(unit)) return { value: null, error: 'tooSmall' };
   if (amountMl > maximumMl) return { value: null, error: 'tooLarge' };
   return { value: amountMl, error: null };
 }

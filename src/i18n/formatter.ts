@@ -102,7 +102,9 @@ function createFormatter(options: FormatterOptions): Formatter {
     },
     formatDateRange(firstDay, lastDay, now) {
       const lastStyle = lastDay.getFullYear() === now.getFullYear() ? 'monthDay' : 'monthDayYear';
-      return `${formatDate(firstDay, 'monthDay')} – ${formatDate(lastDay, lastStyle)}`;
+      const range = `${formatDate(firstDay, 'monthDay')} – ${formatDate(lastDay, lastStyle)}`;
+      // No-break spaces, so that a line breaks before the range and not inside a date.
+      return range.replaceAll(' ', '\u00A0');
     },
     formatMinuteOfDay(minuteOfDay) {
       const instant = createReferenceTime(minuteOfDay);

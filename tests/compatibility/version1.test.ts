@@ -1,9 +1,9 @@
 // Every later release must pass these tests with the fixtures unchanged.
 import { readFileSync } from 'node:fs';
 
+import { ignoreProgress, startRuntime } from '@dev/headlessServices';
 import { createMemoryStorage } from '@dev/memoryStorage';
 import { NOW } from '@tests/factories';
-import { ignoreProgress, startRuntime } from '@tests/runtime';
 
 import { sortOldestFirst } from '@/domain/entries';
 import { listLoadedEntries } from '@/domain/partitions';

@@ -1,6 +1,7 @@
+import { startRuntime } from '@dev/headlessServices';
 import { buildPatients } from '@tests/factories';
 import { createFaultyStorage } from '@tests/faultyStorage';
-import { readStoredEntries, readStoredJson, startRuntime } from '@tests/runtime';
+import { readStoredEntries, readStoredJson } from '@tests/storage';
 import fc from 'fast-check';
 
 import { getPartitionId, listLoadedEntries } from '@/domain/partitions';
@@ -10,13 +11,15 @@ import { STORAGE_COMMANDS } from './storageCommands';
 
 const LONG_RUN_TIMEOUT_MS = 1_800_000;
 
-const faultArbitrary = fc.noBias(fc.nat(5)).map((value) => value === 5);
+// One storage call in six fails.
+const faultArbitrary = fc.noBias(fc.constantFrom(false, false, false, false, false, true));
 
 const commandArbitrary = fc.record({
   name: fc.noBias(
     fc.constantFrom('addEntry', 'addEntry', 'addEntry', ...Object.keys(STORAGE_COMMANDS)),
   ),
   index: fc.nat(50),
+  patientIndex: fc.nat(50),
   amountMl: fc.nat(3000),
   hoursAgo: fc.nat(24 * 30),
   faults: fc.array(faultArbitrary, { maxLength: 16, size: 'max' }),

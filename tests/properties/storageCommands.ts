@@ -1,12 +1,12 @@
 // Each command calls one app service, and updates the reference model only if the call resolves.
+import { ignoreProgress, startRuntime } from '@dev/headlessServices';
 import { buildEntry, buildPatient, NOW } from '@tests/factories';
-import { ignoreProgress, startRuntime } from '@tests/runtime';
 
 import { findLoadedEntry, getPartitionId } from '@/domain/partitions';
 import { openBackup } from '@/features/backup/helpers/backupReader';
 import { restoreBackup } from '@/features/backup/services/restoreBackup';
 import { buildBackupArchive } from '@/features/backup/services/saveBackup';
-import { recordEntry, removeEntry, reviseEntry } from '@/features/entries/services/entries';
+import { addEntry, deleteEntry, updateEntry } from '@/features/entries/services/entries';
 import { showUndoToast } from '@/features/entries/services/entryPrompts';
 import { addPatient, deletePatient } from '@/features/patients/services/patients';
 import { loadInitialData, loadPartitions } from '@/shared/store/loading';
@@ -38,7 +38,7 @@ async function openEntry({ runtime, model }, index) {
 async function applyEdits(context, index, edits) {
   const entry = await openEntry(context, index);
   if (!entry) return;
-  await reviseEntry(context.runtime, entry.id, edits);
+  await updateEntry(context.runtime, entry.id, edits);
   context.model.entries = context.model.entries.map((item) =>
     item.id === entry.id ? { ...item, ...edits } : item,
   );
@@ -64,7 +64,7 @@ export const STORAGE_COMMANDS = {
     const patient = selectItem(model.patients, index);
     if (!patient) return;
     const entry = buildEntry(patient, { amountMl, loggedAt: getTimestamp(hoursAgo) });
-    showUndoToast(runtime, await recordEntry(runtime, entry), { showsTime: false });
+    showUndoToast(runtime, await addEntry(runtime, entry), { showsTime: false });
     model.entries = [...model.entries, entry];
     context.lastEntryId = entry.id;
   },
@@ -79,16 +79,16 @@ export const STORAGE_COMMANDS = {
 
   editEntry: (context, { index, amountMl }) => applyEdits(context, index, { amountMl }),
 
-  moveEntry: (context, { index, hoursAgo }) =>
+  moveEntry: (context, { index, patientIndex, hoursAgo }) =>
     applyEdits(context, index, {
-      patientId: selectItem(context.model.patients, hoursAgo)?.id,
+      patientId: selectItem(context.model.patients, patientIndex)?.id,
       loggedAt: getTimestamp(hoursAgo),
     }),
 
   async deleteEntry(context, { index }) {
     const entry = await openEntry(context, index);
     if (!entry) return;
-    await removeEntry(context.runtime, entry.id);
+    await deleteEntry(context.runtime, entry.id);
     context.model.entries = omitById(context.model.entries, entry.id);
   },
 

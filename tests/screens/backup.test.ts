@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { buildEntry, buildPatient } from '@tests/factories';
 import { pressButton } from '@tests/interactions';
 import { renderApp } from '@tests/renderApp';
-import { buildBackupBytes, failNextWrite } from '@tests/runtime';
+import { buildBackupBytes, failNextWrite } from '@tests/storage';
 import { strToU8, zipSync } from 'fflate';
 
 const rosa = buildPatient();

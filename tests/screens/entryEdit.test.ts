@@ -10,7 +10,7 @@ import {
   pressControl,
 } from '@tests/interactions';
 import { renderApp } from '@tests/renderApp';
-import { readStoredEntries } from '@tests/runtime';
+import { readStoredEntries } from '@tests/storage';
 
 const rosa = buildPatient();
 const walter = buildPatient({ name: 'Walter' });

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { buildEntry, buildPatient, buildTimestamp } from '@tests/factories';
 import { fillField, getButton, pressButton, pressControl } from '@tests/interactions';
 import { renderApp } from '@tests/renderApp';
-import { readStoredJson } from '@tests/runtime';
+import { readStoredJson } from '@tests/storage';
 
 const rosa = buildPatient();
 const seedData = {

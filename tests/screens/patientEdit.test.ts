@@ -8,7 +8,7 @@ import {
   pressControl,
 } from '@tests/interactions';
 import { renderApp } from '@tests/renderApp';
-import { failNextWrite, readStoredJson } from '@tests/runtime';
+import { failNextWrite, readStoredJson } from '@tests/storage';
 
 const rosa = buildPatient();
 
@@ -112,16 +112,22 @@ describe('an existing patient', () => {
     expect(screen).toHavePathname(`/patients/${rosa.id}`);
   });
 
-  it.each([
-    [true, ''],
-    [false, '/edit'],
-  ])('follows the answer %s to discarding unsaved changes', async (isConfirmed, expectedSuffix) => {
-    await openRosaForm({ confirmAction: async () => isConfirmed });
+  it('closes when discarding unsaved changes is confirmed', async () => {
+    await openRosaForm({ confirmAction: async () => true });
 
     await fillField('Name', 'Rosa Marín');
     await pressButton('Back');
 
-    expect(screen).toHavePathname(`/patients/${rosa.id}${expectedSuffix}`);
+    expect(screen).toHavePathname(`/patients/${rosa.id}`);
+  });
+
+  it('stays open when discarding unsaved changes is cancelled', async () => {
+    await openRosaForm({ confirmAction: async () => false });
+
+    await fillField('Name', 'Rosa Marín');
+    await pressButton('Back');
+
+    expect(screen).toHavePathname(`/patients/${rosa.id}/edit`);
   });
 });
 

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildEntry, buildPatient, buildTimestamp } from '@tests/factories';
 import {
   fillField,
@@ -10,7 +10,7 @@ import {
   pressElement,
 } from '@tests/interactions';
 import { advanceTime, renderApp } from '@tests/renderApp';
-import { failNextWrite, readStoredEntries, suspendMethod } from '@tests/runtime';
+import { failNextWrite, readStoredEntries, suspendMethod } from '@tests/storage';
 
 const rosa = buildPatient();
 
@@ -122,16 +122,44 @@ describe('saving', () => {
   });
 
   it('stores one entry when Log is pressed three times on slow storage', async () => {
-    const { storage } = await openQuickAdd();
+    const { storage, playHapticTap } = await openQuickAdd();
     const resumeWrites = suspendMethod(storage, 'setMany');
+    const logButton = getButton('Log');
 
-    await pressButton('Log');
-    await pressButton('Log');
-    await pressButton('Log');
+    // One act, so that the presses arrive before the render that disables the button.
+    await act(async () => {
+      fireEvent.press(logButton);
+      fireEvent.press(logButton);
+      fireEvent.press(logButton);
+    });
     resumeWrites();
     await advanceTime();
 
     expect(await readStoredEntries(storage)).toHaveLength(1);
+    expect(playHapticTap).toHaveBeenCalledTimes(1);
+  });
+
+  it('stores one entry when a write that was applied but rejected is retried', async () => {
+    const { storage } = await openQuickAdd();
+    const { setMany } = storage;
+    jest.spyOn(storage, 'setMany').mockImplementationOnce(async (values) => {
+      await setMany(values);
+      throw new Error('Simulated failure after the commit');
+    });
+
+    await pressButton('Log');
+    await pressButton('Log');
+
+    expect(await readStoredEntries(storage)).toHaveLength(1);
+  });
+
+  it('counts the drink once in the preview while the sheet closes', async () => {
+    await openQuickAdd();
+
+    fireEvent.press(getButton('Log'));
+    await advanceTime(0);
+
+    expect(screen.getByText('After this drink: 240 / 1,000 ml')).toBeOnTheScreen();
   });
 
   it('keeps the form and its values when the write fails', async () => {

@@ -1,9 +1,9 @@
 import { createMemoryStorage } from '@dev/memoryStorage';
 import { screen } from '@testing-library/react-native';
 import { buildEntry, buildPatient } from '@tests/factories';
-import { logWater, pressButton } from '@tests/interactions';
+import { logWater, pressButton, pressControl } from '@tests/interactions';
 import { renderApp } from '@tests/renderApp';
-import { dumpStorage } from '@tests/runtime';
+import { dumpStorage } from '@tests/storage';
 
 const INVALID_VALUE = '[{"id":';
 
@@ -78,6 +78,23 @@ describe("with one patient's week invalid", () => {
     expect(screen.getByLabelText(/^Saturday, Jan 2, 0 \//)).toBeVisible();
   });
 
+  it('shows no total for that patient in Handover', async () => {
+    await renderApp({ storage, url: '/handover' });
+
+    expect(screen.getByLabelText("Rosa, Some entries couldn't be read")).not.toHaveTextContent(
+      /ml/,
+    );
+  });
+
+  it('does not claim in Today that nothing was logged for that patient', async () => {
+    await renderApp({ storage, url: '/today' });
+
+    await pressControl('checkbox', 'Rosa');
+
+    expect(screen.getByText(/entries for Rosa couldn't all be read/)).toBeVisible();
+    expect(screen.queryByText('Nothing logged today')).toBeNull();
+  });
+
   it('does not overwrite the value with a new entry', async () => {
     await renderApp({ storage });
 
@@ -96,19 +113,39 @@ describe("with one patient's week invalid", () => {
   });
 });
 
-it('recovers from a render error', async () => {
-  // React reports every error that a boundary catches.
-  console.error.mockImplementation(() => {});
-  const DateTimePicker = jest.fn(() => {
-    throw new Error('Simulated render error');
+it('says that reminders stopped when invalid preferences are reset', async () => {
+  await renderApp({
+    storage: await createStorageWith({ preferences: INVALID_VALUE, reminders: '[{}]' }),
   });
-  await renderApp({ DateTimePicker, url: '/settings' });
-  expect(screen.getByText('Something went wrong')).toBeVisible();
 
-  DateTimePicker.mockImplementation(() => null);
-  await pressButton('Try again');
+  await pressButton('Continue without it');
 
-  expect(screen.getByRole('tab', { name: 'Patients' })).toBeVisible();
+  expect(screen.getByText(/^Reminders stopped/)).toBeVisible();
+});
+
+describe('after a render error', () => {
+  const DateTimePicker = jest.fn();
+
+  beforeEach(async () => {
+    // React reports every error that a boundary catches.
+    console.error.mockImplementation(() => {});
+    DateTimePicker.mockImplementation(() => {
+      throw new Error('Simulated render error');
+    });
+    await renderApp({ DateTimePicker, url: '/settings' });
+  });
+
+  it('shows the recovery screen', () => {
+    expect(screen.getByText('Something went wrong')).toBeVisible();
+  });
+
+  it('returns to the app on Try again', async () => {
+    DateTimePicker.mockImplementation(() => null);
+
+    await pressButton('Try again');
+
+    expect(screen.getByRole('tab', { name: 'Patients' })).toBeVisible();
+  });
 });
 
 describe('not-found screens', () => {

@@ -3,7 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { buildPatient, buildTimestamp } from '@tests/factories';
 import { pickDateTime, pressButton, pressControl } from '@tests/interactions';
 import { advanceTime, renderApp, restartApp, returnToForeground } from '@tests/renderApp';
-import { suspendMethod } from '@tests/runtime';
+import { suspendMethod } from '@tests/storage';
 
 const BLOCKED_BANNER = 'Reminders stopped because notifications are blocked.';
 
@@ -62,6 +62,18 @@ describe('in Settings', () => {
     await pressButton('Open system settings');
 
     expect(openSystemSettings).toHaveBeenCalledTimes(1);
+  });
+
+  it('removes the blocked message once the permission is granted in system settings', async () => {
+    const { notifier } = await renderWithReminders({
+      notifier: createFakeNotifier({ permission: 'denied' }),
+      url: '/settings',
+    });
+
+    notifier.permission = 'granted';
+    await returnToForeground();
+
+    expect(screen.queryByText(/^Notifications are blocked/)).toBeNull();
   });
 
   it('opens the exact-alarm page where the system has one', async () => {
@@ -160,6 +172,17 @@ describe('tapping a reminder', () => {
     await act(async () => notifier.simulateTap(patientId));
 
     expect(screen).toHavePathname(expectedPathname);
+  });
+
+  it('closes an open sheet instead of leaving it underneath', async () => {
+    const { notifier } = await renderWithReminders();
+    await pressButton('Water for Rosa');
+
+    await act(async () => notifier.simulateTap(rosa.id));
+    await advanceTime();
+    await pressButton('Back');
+
+    expect(screen).toHavePathname('/');
   });
 
   it('opens the patient from a cold start', async () => {

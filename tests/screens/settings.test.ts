@@ -9,7 +9,7 @@ import {
   setCaregiverName,
 } from '@tests/interactions';
 import { renderApp } from '@tests/renderApp';
-import { failNextWrite } from '@tests/runtime';
+import { failNextWrite } from '@tests/storage';
 
 const rosa = buildPatient();
 
@@ -88,14 +88,16 @@ it('switches to Spanish', async () => {
   expect(screen.getByRole('heading', { name: 'Ajustes' })).toBeVisible();
 });
 
-it("follows the device's language for words, dates and numbers", async () => {
+it.each([
+  ['words', 'Último sorbo hace 5 h'],
+  ['dates', 'vie, 8 ene'],
+  ['numbers', '6,8 / 33,8 oz'],
+])("follows the device's language for %s", async (_, expectedText) => {
   await openSettings({
     url: '/',
     preferences: { displayUnit: 'oz' },
     deviceLocale: { languageTags: ['es-ES'] },
   });
 
-  expect(screen.getByText('Último sorbo hace 5 h')).toBeVisible();
-  expect(screen.getByText('vie, 8 ene')).toBeVisible();
-  expect(screen.getByLabelText('6,8 / 33,8 oz, 20%')).toBeVisible();
+  expect(screen.getByText(expectedText)).toBeVisible();
 });

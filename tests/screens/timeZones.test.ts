@@ -35,13 +35,22 @@ it('does not reload the app on foreground in the same time zone', async () => {
   expect(reloadApp).not.toHaveBeenCalled();
 });
 
-it('defers the reload until an open form has closed', async () => {
-  const { reloadApp } = await renderApp({ url: '/patients/new' });
-  setTimeZone('Europe/Berlin');
-  await returnToForeground();
-  expect(reloadApp).not.toHaveBeenCalled();
+describe('when the time zone changes while a form is open', () => {
+  let reloadApp;
 
-  await pressButton('Back');
+  beforeEach(async () => {
+    ({ reloadApp } = await renderApp({ url: '/patients/new' }));
+    setTimeZone('Europe/Berlin');
+    await returnToForeground();
+  });
 
-  expect(reloadApp).toHaveBeenCalledTimes(1);
+  it('does not reload yet', () => {
+    expect(reloadApp).not.toHaveBeenCalled();
+  });
+
+  it('reloads once the form has closed', async () => {
+    await pressButton('Back');
+
+    expect(reloadApp).toHaveBeenCalledTimes(1);
+  });
 });

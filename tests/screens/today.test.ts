@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { buildEntry, buildPatient, buildTimestamp } from '@tests/factories';
 import { listEntryLabels, pressControl, pressSwipeDelete } from '@tests/interactions';
 import { advanceTime, renderApp } from '@tests/renderApp';
-import { failNextWrite } from '@tests/runtime';
+import { failNextWrite } from '@tests/storage';
 
 const rosa = buildPatient();
 const walter = buildPatient({ name: 'Walter' });
@@ -73,4 +73,12 @@ it('reports a deletion that could not be saved', async () => {
   await pressSwipeDelete(0);
 
   expect(screen.getByText("Couldn't save, try again")).toBeVisible();
+});
+
+it('distinguishes two patients who have the same name', async () => {
+  await openToday([buildEntry(rosa)], {
+    patients: [{ ...rosa, cardNote: 'Room 4' }, buildPatient({ cardNote: 'Room 5' })],
+  });
+
+  expect(listEntryLabels()).toEqual(['9:00 AM, Rosa (Room 4), Water, 200 ml, by Sam']);
 });

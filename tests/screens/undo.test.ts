@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { buildPatient } from '@tests/factories';
 import { getButton, logWater, pressButton } from '@tests/interactions';
 import { advanceTime, renderApp } from '@tests/renderApp';
-import { failNextWrite, readStoredEntries } from '@tests/runtime';
+import { failNextWrite, readStoredEntries } from '@tests/storage';
 
 const patients = [buildPatient()];
 

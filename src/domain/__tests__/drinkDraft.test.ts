@@ -104,3 +104,9 @@ describe('the note', () => {
     );
   });
 });
+
+it('keeps a typed "declined" when an amount above 0 is cleared and retyped', () => {
+  const draft = typeAmount(typeAmount({ ...fullDraft, note: 'declined a second cup' }, ''), '200');
+
+  expect(draft.note).toBe('declined a second cup');
+});

@@ -5,6 +5,8 @@ it.each([
   ['coughed', 'coughed, via straw'],
   ['coughed, ', 'coughed, via straw'],
   ['Via straw', ''],
+  ['via straw - slowly', 'slowly'],
+  ['via strawberry', 'via strawberry, via straw'],
   ['coughed, via straw, then slept', 'coughed, then slept'],
   ['not via straw', 'not via straw, via straw'],
 ])('toggles "via straw" in "%s" to give "%s"', (note, expectedNote) => {

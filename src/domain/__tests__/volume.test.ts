@@ -26,6 +26,7 @@ describe('parseVolume', () => {
     ['-5', 'ml', 'negative'],
     ['0.075', 'ml', 'tooManyDecimals'],
     ['4.125', 'oz', 'tooManyDecimals'],
+    ['0.25', 'ml', 'tooSmall'],
     ['101.5', 'oz', 'tooLarge'],
   ])('rejects "%s" %s as %s', (text, unit, expectedError) => {
     expect(parseVolume({ kind: 'typed', text }, unit, 3000).error).toBe(expectedError);

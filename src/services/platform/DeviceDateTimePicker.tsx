@@ -1,9 +1,13 @@
 import type { ReactElement } from 'react';
 import DateTimePickerModal from 'react-native-modal-datetime-picker';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { DateTimePickerProps } from './types';
 
+const MIN_BOTTOM_MARGIN = 10;
+
 export function DeviceDateTimePicker(props: DateTimePickerProps): ReactElement {
+  const { bottom } = useSafeAreaInsets();
   return (
     <DateTimePickerModal
       mode={props.mode}
@@ -15,6 +19,10 @@ export function DeviceDateTimePicker(props: DateTimePickerProps): ReactElement {
       is24Hour={props.uses24HourClock}
       isDarkModeEnabled={props.isDark}
       themeVariant={props.isDark ? 'dark' : 'light'}
+      // The library's own iOS layout assumes portrait, and a fixed list of iPhone sizes.
+      pickerStyleIOS={{ alignItems: 'center' }}
+      modalStyleIOS={{ marginBottom: Math.max(bottom, MIN_BOTTOM_MARGIN) }}
+      modalPropsIOS={{ supportedOrientations: ['portrait', 'landscape'] }}
       confirmTextIOS={props.confirmLabel}
       cancelTextIOS={props.cancelLabel}
       onConfirm={props.onConfirm}

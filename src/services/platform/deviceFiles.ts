@@ -42,6 +42,7 @@ async function pickDirectory(): Promise<PickedDirectory | null> {
 async function pickFile(maxByteCount: number): Promise<PickedFile | null> {
   // No MIME filter: file providers label zip files inconsistently, and the content is validated.
   const { result: file } = await File.pickFileAsync();
+  // The library reports a failure of the picker as a cancellation too.
   if (file === null) return null;
   try {
     if (file.size > maxByteCount) return { status: 'tooLarge' };

@@ -2,7 +2,7 @@ import * as Notifications from 'expo-notifications';
 import { t } from 'i18next';
 import { Platform } from 'react-native';
 
-import type { NotificationTapListener, Notifier } from './types';
+import type { NotificationTapListener, Notifier, PermissionStatus } from './types';
 
 const CHANNEL_ID = 'reminders';
 const IOS_MAX_PENDING_COUNT = 64;
@@ -10,12 +10,28 @@ const IOS_MAX_PENDING_COUNT = 64;
 const ANDROID_MAX_PENDING_COUNT = 450;
 
 /** Creates the Android channel, or renames it to the current language. */
-async function ensureChannel(): Promise<void> {
-  if (Platform.OS !== 'android') return;
-  await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+async function ensureChannel(): Promise<Notifications.NotificationChannel | null> {
+  if (Platform.OS !== 'android') return null;
+  return Notifications.setNotificationChannelAsync(CHANNEL_ID, {
     name: t('reminders.title'),
     importance: Notifications.AndroidImportance.HIGH,
+    enableVibrate: true,
   });
+}
+
+async function getPermissionStatus(): Promise<PermissionStatus> {
+  // On Android the caregiver can turn the channel off while the permission stays granted.
+  const channel = await ensureChannel();
+  const isChannelBlocked = channel?.importance === Notifications.AndroidImportance.NONE;
+  const { status } = await Notifications.getPermissionsAsync();
+  return status === 'granted' && !isChannelBlocked ? 'granted' : 'denied';
+}
+
+async function requestPermission(): Promise<PermissionStatus> {
+  // Android 13 shows its permission prompt only after a channel exists.
+  await ensureChannel();
+  await Notifications.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } });
+  return getPermissionStatus();
 }
 
 function getPatientId(notification: Notifications.Notification): string | null {
@@ -29,6 +45,17 @@ async function dismissDelivered(patientId: string): Promise<void> {
     if (notifiedPatientId === patientId || notifiedPatientId === null) {
       await Notifications.dismissNotificationAsync(notification.request.identifier);
     }
+  }
+}
+
+async function dismissSuperseded(): Promise<void> {
+  const notifications = await Notifications.getPresentedNotificationsAsync();
+  for (const notification of notifications) {
+    const isSuperseded = notifications.some(
+      (other) =>
+        other.date > notification.date && getPatientId(other) === getPatientId(notification),
+    );
+    if (isSuperseded) await Notifications.dismissNotificationAsync(notification.request.identifier);
   }
 }
 
@@ -59,18 +86,8 @@ export function createDeviceNotifier(): Notifier {
 
   return {
     maxPendingCount: Platform.OS === 'ios' ? IOS_MAX_PENDING_COUNT : ANDROID_MAX_PENDING_COUNT,
-    async requestPermission() {
-      // Android 13 shows its permission prompt only after a channel exists.
-      await ensureChannel();
-      const { granted } = await Notifications.requestPermissionsAsync({
-        ios: { allowAlert: true, allowSound: true },
-      });
-      return granted ? 'granted' : 'denied';
-    },
-    async getPermissionStatus() {
-      const { granted } = await Notifications.getPermissionsAsync();
-      return granted ? 'granted' : 'denied';
-    },
+    requestPermission,
+    getPermissionStatus,
     schedule: (patientId, fireAt, body) =>
       Notifications.scheduleNotificationAsync({
         content: { body, sound: true, data: patientId === null ? {} : { patientId } },
@@ -83,6 +100,7 @@ export function createDeviceNotifier(): Notifier {
     cancel: (notificationId) => Notifications.cancelScheduledNotificationAsync(notificationId),
     cancelAll: () => Notifications.cancelAllScheduledNotificationsAsync(),
     dismissDelivered,
+    dismissSuperseded,
     subscribeToTaps,
   };
 }

@@ -25,6 +25,8 @@ export interface Notifier {
   cancelAll(): Promise<void>;
   /** Dismisses the delivered notifications that may name the patient, including grouped ones. */
   dismissDelivered(patientId: string): Promise<void>;
+  /** Keeps only each patient's newest delivered notification. Android shows about 50 per app. */
+  dismissSuperseded(): Promise<void>;
   /** Also reports the tap that launched the app. Returns a function that unsubscribes. */
   subscribeToTaps(listener: NotificationTapListener): () => void;
 }

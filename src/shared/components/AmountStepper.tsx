@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, TextInput, View } from 'react-native';
+import { AccessibilityInfo, TextInput, View } from 'react-native';
 
 import { MAX_AMOUNT_ML } from '@/domain/limits';
 import { stepVolume, type VolumeError, type VolumeInput } from '@/domain/volume';
-import { describeVolumeError } from '@/i18n/phrases';
+import { describeVolumeError } from '@/i18n/validationText';
 
 import { useFontScale } from '../hooks/useFontScale';
 import { useFormatter } from '../hooks/useStoreState';
@@ -12,7 +12,7 @@ import { AppText } from '../primitives/AppText';
 import { ErrorText } from '../primitives/ErrorText';
 import { IconButton } from '../primitives/IconButton';
 import { defineStyles } from '../theme/defineStyles';
-import { MAX_FONT_SCALE, MIN_TOUCH_SIZE, SPACE, TYPOGRAPHY } from '../theme/tokens';
+import { MAX_FONT_SCALE, SPACE, TYPOGRAPHY } from '../theme/tokens';
 
 const STEP_BUTTON_SIZE = 56;
 /** A larger amount no longer fits between the buttons, which then move below it. */
@@ -61,26 +61,22 @@ export function AmountStepper({ input, error, onChange }: AmountStepperProps): R
             error !== null && styles.invalidField,
           ]}
         >
-          <View style={styles.inputBox}>
-            {/* An invisible copy of the text sizes the input, which keeps the unit beside it. */}
-            <AppText aria-hidden preset="amount" numberOfLines={1} style={styles.sizer}>
-              {text === '' ? '0' : text}
-            </AppText>
-            <TextInput
-              aria-label={t('drink.amount')}
-              accessibilityHint={unit}
-              value={text}
-              onChangeText={(typedText) => onChange({ kind: 'typed', text: typedText })}
-              onFocus={() => setIsFocused(true)}
-              onBlur={() => setIsFocused(false)}
-              inputMode="decimal"
-              autoComplete="off"
-              returnKeyType="done"
-              selectTextOnFocus
-              maxFontSizeMultiplier={MAX_FONT_SCALE}
-              style={[StyleSheet.absoluteFill, styles.input]}
-            />
-          </View>
+          {/* Its size must not follow its text: Android selects all again when the frame changes. */}
+          <TextInput
+            aria-label={t('drink.amount')}
+            accessibilityHint={unit}
+            value={text}
+            onChangeText={(typedText) => onChange({ kind: 'typed', text: typedText })}
+            onFocus={() => setIsFocused(true)}
+            onBlur={() => setIsFocused(false)}
+            inputMode="decimal"
+            autoComplete="off"
+            returnKeyType="done"
+            selectTextOnFocus
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            inputAccessoryViewButtonLabel={t('common.done')}
+            style={[styles.input, isTextEnlarged && styles.enlargedInput]}
+          />
           <AppText preset="button" color="muted" style={styles.unit}>
             {unit}
           </AppText>
@@ -107,9 +103,9 @@ const useStyles = defineStyles((palette) => ({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: SPACE.sm,
+    gap: SPACE.xs,
     width: '100%',
-    maxWidth: 320,
+    maxWidth: 292,
   },
   field: {
     flexDirection: 'row',
@@ -120,13 +116,12 @@ const useStyles = defineStyles((palette) => ({
     borderBottomWidth: 1.5,
     borderColor: palette.outline,
   },
-  fullWidthField: { flexBasis: '100%', flexWrap: 'wrap' },
+  fullWidthField: { flexBasis: '100%' },
   focusedField: { borderColor: palette.foreground },
   invalidField: { borderColor: palette.tones.red.text },
-  inputBox: { flexShrink: 1, minWidth: MIN_TOUCH_SIZE },
-  sizer: { opacity: 0, paddingHorizontal: SPACE.xs },
   input: {
-    width: '100%',
+    flex: 1,
+    minWidth: 0,
     padding: 0,
     textAlign: 'center',
     fontFamily: TYPOGRAPHY.amount.fontFamily,
@@ -136,5 +131,7 @@ const useStyles = defineStyles((palette) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  // At the maximum font scale, this still fits four digits on the narrowest phone.
+  enlargedInput: { fontSize: 44 },
   unit: { paddingLeft: 2, paddingBottom: SPACE.sm },
 }));

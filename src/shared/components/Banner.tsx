@@ -8,20 +8,20 @@ import { layout } from '../theme/layout';
 import { RADIUS, SPACE } from '../theme/tokens';
 import { usePalette } from '../theme/usePalette';
 
-const BANNER_LOOKS = {
+const BANNER_VARIANTS = {
   error: { tone: 'red', glyph: 'alert-circle' },
   info: { tone: 'aqua', glyph: 'information-circle' },
 } as const satisfies Record<string, { tone: string; glyph: Glyph }>;
 
 interface BannerProps {
-  kind?: keyof typeof BANNER_LOOKS;
+  kind?: keyof typeof BANNER_VARIANTS;
   message: string;
   /** Chips that act on the message. */
   children?: ReactNode;
 }
 
 export function Banner({ kind = 'error', message, children }: BannerProps): ReactElement {
-  const { tone, glyph } = BANNER_LOOKS[kind];
+  const { tone, glyph } = BANNER_VARIANTS[kind];
   const { tint } = usePalette().tones[tone];
   useAnnouncement(kind === 'error' ? message : null);
   return (

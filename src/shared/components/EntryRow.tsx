@@ -5,12 +5,8 @@ import { StyleSheet, View, type AccessibilityProps } from 'react-native';
 
 import { isDeclined } from '@/domain/entries';
 import type { Entry } from '@/domain/schemas';
-import {
-  formatAmountSuffix,
-  formatCaregiverName,
-  joinWithCommas,
-  joinWithDots,
-} from '@/i18n/phrases';
+import { formatAmountSuffix, formatCaregiverName } from '@/i18n/entryText';
+import { joinWithCommas, joinWithDots } from '@/i18n/listText';
 
 import { useFormatter } from '../hooks/useStoreState';
 import { AppText } from '../primitives/AppText';

@@ -1,7 +1,7 @@
 import { router, type Href } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { joinWithCommas } from '@/i18n/phrases';
+import { joinWithCommas } from '@/i18n/listText';
 
 import { Icon } from '../primitives/Icon';
 import { Touchable } from '../primitives/Touchable';

@@ -17,7 +17,7 @@ export function NotFoundScreen({ subject = 'page' }: NotFoundScreenProps): React
       title={t(`notFound.${subject}`)}
       message={t('notFound.message')}
     >
-      <Button label={t('notFound.action')} onPress={() => router.dismissTo('/')} />
+      <Button label={t('common.goToPatients')} onPress={() => router.dismissTo('/')} />
     </MessageScreen>
   );
 }

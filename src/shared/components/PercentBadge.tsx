@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Progress } from '@/domain/progress';
-import { formatPercent } from '@/i18n/phrases';
+import { formatPercent } from '@/i18n/progressText';
 
 import { AppText } from '../primitives/AppText';
 import { RADIUS, SPACE } from '../theme/tokens';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { joinWithCommas } from '@/i18n/phrases';
+import { joinWithCommas } from '@/i18n/listText';
 
 import { AppText } from '../primitives/AppText';
 import { Touchable } from '../primitives/Touchable';

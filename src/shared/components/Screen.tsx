@@ -6,12 +6,12 @@ import { defineStyles } from '../theme/defineStyles';
 
 interface ScreenProps {
   /** 'transparent' shows the previous route behind this one. */
-  background?: 'canvas' | 'card' | 'transparent';
+  background?: 'screen' | 'card' | 'transparent';
   children: ReactNode;
 }
 
 /** The root of every route. It clears the status bar, the side insets and the keyboard. */
-export function Screen({ background = 'canvas', children }: ScreenProps): ReactElement {
+export function Screen({ background = 'screen', children }: ScreenProps): ReactElement {
   const styles = useStyles();
   const { top, left, right } = useSafeAreaInsets();
   return (
@@ -26,7 +26,7 @@ export function Screen({ background = 'canvas', children }: ScreenProps): ReactE
 }
 
 const useStyles = defineStyles((palette) => ({
-  canvas: { flex: 1, backgroundColor: palette.screenBackground },
+  screen: { flex: 1, backgroundColor: palette.screenBackground },
   card: { flex: 1, backgroundColor: palette.cardBackground },
   transparent: { flex: 1 },
 }));

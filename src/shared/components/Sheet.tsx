@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
@@ -8,6 +8,7 @@ import type { SheetSession } from '../hooks/useSheetSession';
 import { defineStyles } from '../theme/defineStyles';
 import { MAX_CONTENT_WIDTH, MOTION_DURATION_MS, RADIUS, SPACE } from '../theme/tokens';
 import { ActionFooter } from './ActionFooter';
+import { FormScrollView } from './FormScrollView';
 import { Screen } from './Screen';
 import { SheetHeading, type SheetHeadingProps } from './SheetHeading';
 
@@ -64,22 +65,19 @@ export function Sheet({ session, footer, children, ...headingProps }: SheetProps
         <Animated.View
           role="dialog"
           aria-modal
+          accessibilityViewIsModal
           aria-label={headingProps.title}
           onAccessibilityEscape={requestClose}
           style={[styles.panel, panelStyle]}
         >
-          <ScrollView
-            bounces={false}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.body}
-          >
+          <FormScrollView bounces={false} contentContainerStyle={styles.body}>
             <GestureDetector gesture={dragGesture}>
               <View collapsable={false}>
                 <SheetHeading {...headingProps} onClose={requestClose} />
               </View>
             </GestureDetector>
             {children}
-          </ScrollView>
+          </FormScrollView>
           <ActionFooter errorMessage={session.errorMessage}>{footer}</ActionFooter>
         </Animated.View>
       </Screen>

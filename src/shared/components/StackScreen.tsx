@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '../primitives/IconButton';
@@ -9,13 +9,14 @@ import { RowText } from '../primitives/RowText';
 import { layout } from '../theme/layout';
 import { SPACE } from '../theme/tokens';
 import { ActionFooter } from './ActionFooter';
+import { FormScrollView } from './FormScrollView';
 import { Screen } from './Screen';
 import { ToastOverlay } from './ToastOverlay';
 
 interface StackScreenProps {
   title: string;
-  /** 'card' suits a body with tonal controls, which are faint on the canvas. */
-  background?: 'canvas' | 'card';
+  /** 'card' suits a body with tonal controls, which are faint on the screen background. */
+  background?: 'screen' | 'card';
   /** Controls at the end of the app bar. */
   actions?: ReactNode;
   /** The main action, pinned below the scrolling body. */
@@ -52,12 +53,11 @@ export function StackScreen({
         </View>
       </View>
       <View style={layout.fill}>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
+        <FormScrollView
           contentContainerStyle={[layout.column, styles.body, !footer && layout.listContent]}
         >
           {children}
-        </ScrollView>
+        </FormScrollView>
         {!footer && <ToastOverlay bottomInset={bottom} />}
       </View>
       {footer && <ActionFooter errorMessage={errorMessage}>{footer}</ActionFooter>}

@@ -1,4 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { AppText } from '../primitives/AppText';
@@ -25,6 +26,7 @@ export function TextField({
   accessory,
   ...inputProps
 }: TextFieldProps): ReactElement {
+  const { t } = useTranslation();
   const styles = useStyles();
   const boxStyles = useFieldBoxStyles();
   const palette = usePalette();
@@ -47,6 +49,9 @@ export function TextField({
             // Autofill would offer patients' names to the system's autofill service.
             autoComplete="off"
             returnKeyType="done"
+            inputAccessoryViewButtonLabel={t('common.done')}
+            // A multiline field grows instead, so that the form scrolls as a whole.
+            scrollEnabled={false}
             maxFontSizeMultiplier={MAX_FONT_SCALE}
             placeholderTextColor={palette.foregroundMuted}
             onFocus={() => setIsFocused(true)}

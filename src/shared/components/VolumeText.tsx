@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { formatAmountSuffix } from '@/i18n/phrases';
+import { formatAmountSuffix } from '@/i18n/entryText';
 
 import { useFormatter } from '../hooks/useStoreState';
 import { AppText } from '../primitives/AppText';

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import Svg, { Line, Rect } from 'react-native-svg';
 
-import { ZONE_START_PERCENT, type Progress, type Tone } from '@/domain/progress';
+import { isOverLimit, ZONE_START_PERCENT, type Progress, type Tone } from '@/domain/progress';
 import type { TargetType } from '@/domain/schemas';
 
 import { useAnimatedNumber } from '../hooks/useAnimatedNumber';
@@ -35,9 +35,9 @@ function scaleToTrack(percent: number): number {
   return (percent / TRACK_END_PERCENT) * 100;
 }
 
-function getFillWidthPercent({ percent, tone, balance }: Progress): number {
-  if (tone === 'aqua' || balance?.kind === 'overLimit') return 100;
-  return scaleToTrack(Math.max(percent, MIN_FILL_PERCENT));
+function getFillWidthPercent(progress: Progress): number {
+  if (progress.tone === 'aqua' || isOverLimit(progress)) return 100;
+  return scaleToTrack(Math.max(progress.percent, MIN_FILL_PERCENT));
 }
 
 interface ZoneBarProps {

@@ -12,17 +12,15 @@ import { useAsyncAction, type AsyncAction } from './useAsyncAction';
 
 interface FormSessionOptions {
   hasUnsavedChanges?: boolean;
-  /** Delays the removal of the route, for an exit animation. */
+  /** An exit animation. With it, every attempt to close the route is intercepted and delayed. */
   onBeforeClose?: () => Promise<void>;
 }
 
 export interface FormSession extends AsyncAction {
   /** Runs save, and closes the route if it succeeds. */
   submit(save: () => Promise<unknown>): Promise<void>;
-  /** Closes the route without asking. */
-  close(): Promise<void>;
-  /** Closes every stacked screen without asking. */
-  closeToTabs(): Promise<void>;
+  /** Closes the top routeCount routes, by default this one, without asking. */
+  close(routeCount?: number): Promise<void>;
 }
 
 /**
@@ -77,15 +75,14 @@ export function useFormSession({
     if (phaseRef.current === 'open') await action.run(task);
   }
 
-  function close(): Promise<void> {
-    return closeRoute(StackActions.pop());
+  function close(routeCount = 1): Promise<void> {
+    return closeRoute(StackActions.pop(routeCount));
   }
 
   return {
     ...action,
     run,
     close,
-    submit: (save) => run(() => save().then(close)),
-    closeToTabs: () => closeRoute(StackActions.popToTop()),
+    submit: (save) => run(() => save().then(() => close())),
   };
 }

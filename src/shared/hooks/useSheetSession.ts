@@ -27,11 +27,14 @@ export function useSheetSession(hasUnsavedChanges = false): SheetSession {
     openFraction.set(withTiming(1, SLIDE_TIMING));
   }, [openFraction]);
 
-  function slideOut(): Promise<void> {
+  function runExitAnimation(): Promise<void> {
     Keyboard.dismiss();
     openFraction.set(withTiming(0, SLIDE_TIMING));
     return new Promise((resolve) => setTimeout(resolve, isMotionReduced ? 0 : MOTION_DURATION_MS));
   }
 
-  return { ...useFormSession({ hasUnsavedChanges, onBeforeClose: slideOut }), openFraction };
+  return {
+    ...useFormSession({ hasUnsavedChanges, onBeforeClose: runExitAnimation }),
+    openFraction,
+  };
 }

@@ -56,7 +56,7 @@ const useStyles = defineStyles((palette) => ({
     justifyContent: 'center',
     gap: 6,
     minHeight: 40,
-    paddingHorizontal: 14,
+    paddingHorizontal: SPACE.md,
     paddingVertical: SPACE.xs,
     borderRadius: RADIUS.sheet,
     borderWidth: 1,

@@ -1,10 +1,13 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { useIsLargeText } from '../hooks/useFontScale';
+import { useScaledWindowWidth } from '../hooks/useFontScale';
 import { defineStyles } from '../theme/defineStyles';
 import { RADIUS } from '../theme/tokens';
 import { Icon, type Glyph } from './Icon';
+
+/** Below this scaled width, the text beside the badge needs its space. */
+const MIN_WINDOW_WIDTH = 325;
 
 interface IconBadgeProps {
   glyph: Glyph;
@@ -14,8 +17,8 @@ interface IconBadgeProps {
 /** The icon on a tonal square that leads a row. */
 export function IconBadge({ glyph, size = 38 }: IconBadgeProps): ReactElement | null {
   const styles = useStyles();
-  const isLargeText = useIsLargeText();
-  if (isLargeText) return null;
+  const windowWidth = useScaledWindowWidth();
+  if (windowWidth < MIN_WINDOW_WIDTH) return null;
   return (
     <View style={[styles.badge, { width: size, height: size }]}>
       <Icon glyph={glyph} />

@@ -15,7 +15,7 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
 
-/** The base of every control: a name, a role, the minimum size, and pressed and disabled looks. */
+/** The base of every control: a name, a role, the minimum size, and pressed and disabled styles. */
 export function Touchable({
   label,
   role = 'button',

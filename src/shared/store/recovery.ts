@@ -2,9 +2,11 @@ import { t } from 'i18next';
 
 import type { PartitionId } from '@/domain/partitions';
 import { createDefaultPreferences } from '@/domain/preferences';
+import type { Preferences } from '@/domain/schemas';
 import {
   formatPartitionKey,
   PREFERENCES_KEY,
+  REMINDERS_KEY,
   SCHEMA_VERSION,
   SCHEMA_VERSION_KEY,
 } from '@/services/storage/keys';
@@ -23,19 +25,24 @@ function confirmReset({ platform }: Runtime): Promise<boolean> {
   });
 }
 
-function getInitialValue({ platform }: Runtime, key: string): unknown {
+async function getInitialValue({ platform }: Runtime, key: string): Promise<unknown> {
   if (key === SCHEMA_VERSION_KEY) return SCHEMA_VERSION;
-  if (key === PREFERENCES_KEY)
-    return createDefaultPreferences(platform.getDeviceLocale().volumeUnit);
-  return [];
+  if (key !== PREFERENCES_KEY) return [];
+
+  // The defaults turn reminders off, which must not happen silently.
+  const hadReminders = ((await platform.storage.getItem(REMINDERS_KEY)) ?? '[]') !== '[]';
+  return {
+    ...createDefaultPreferences(platform.getDeviceLocale().volumeUnit),
+    reminderStopReason: hadReminders ? 'scheduleFailed' : null,
+  } satisfies Preferences;
 }
 
 /** After confirmation, preserves and resets the invalid value that blocked startup. */
 export async function resetInvalidKey(runtime: Runtime, key: string): Promise<void> {
   if (!(await confirmReset(runtime))) return;
 
-  await runtime.storageQueue.enqueue(() =>
-    replaceInvalidValue(runtime.platform.storage, key, getInitialValue(runtime, key)),
+  await runtime.storageQueue.enqueue(async () =>
+    replaceInvalidValue(runtime.platform.storage, key, await getInitialValue(runtime, key)),
   );
   await loadInitialData(runtime);
 }

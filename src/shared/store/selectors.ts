@@ -1,8 +1,8 @@
-import type { Language, Patient, ReminderStopReason } from '@/domain/schemas';
+import type { Language, Patient } from '@/domain/schemas';
 import { getFormatter, type Formatter } from '@/i18n/formatter';
 import { resolveLocale } from '@/i18n/resolveLocale';
 
-import type { StoreState } from './state';
+import type { ReminderFailure, StoreState } from './state';
 
 export function selectPatient(state: StoreState, patientId: string): Patient | undefined {
   return state.patients.find((patient) => patient.id === patientId);
@@ -21,7 +21,7 @@ export function selectFormatter({ preferences, deviceLocale }: StoreState): Form
   });
 }
 
-export function selectReminderFailure(state: StoreState): ReminderStopReason | null {
+export function selectReminderFailure(state: StoreState): ReminderFailure | null {
   return state.unsavedReminderFailure ?? state.preferences.reminderStopReason;
 }
 

@@ -5,6 +5,8 @@ import type { DeviceLocale } from '@/services/platform/types';
 export type LoadFailure =
   { status: 'unreadable' | 'newerSchema' } | { status: 'invalid'; key: string };
 
+export type ReminderFailure = ReminderStopReason | 'cancelFailed';
+
 export interface Toast {
   message: string;
   kind: 'success' | 'error';
@@ -29,7 +31,7 @@ export interface StoreState {
   /** The fire time of the last pending reminder. */
   lastReminderAt: Date | null;
   /** A reminder failure that is not recorded in preferences.reminderStopReason. */
-  unsavedReminderFailure: ReminderStopReason | null;
+  unsavedReminderFailure: ReminderFailure | null;
 
   openFormCount: number;
   toast: Toast | null;

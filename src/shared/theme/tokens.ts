@@ -38,7 +38,7 @@ export const PALETTES: Record<ColorScheme, Palette> = {
       red: { solid: '#D9483B', text: '#B02E23', tint: '#FCE9E6' },
       amber: { solid: '#BF7807', text: '#8A5500', tint: '#FCF0D8' },
       green: { solid: '#33995A', text: '#1F7040', tint: '#E2F4E7' },
-      aqua: { solid: '#0C98B3', text: '#086C80', tint: '#DCF3F8' },
+      aqua: { solid: '#0B93AD', text: '#086C80', tint: '#DCF3F8' },
       neutral: { solid: '#63625D', text: '#16191B', tint: '#F1EEE8' },
     },
   },
@@ -62,7 +62,7 @@ export const PALETTES: Record<ColorScheme, Palette> = {
   },
 };
 
-export const SPACE = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
+export const SPACE = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
 
 export const RADIUS = { field: 12, button: 14, card: 18, sheet: 24, round: 999 };
 

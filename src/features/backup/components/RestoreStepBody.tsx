@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { formatEntryCount } from '@/i18n/phrases';
+import { describeRecordCounts } from '@/i18n/backupText';
+import { formatEntryCount } from '@/i18n/entryText';
 import { Row } from '@/shared/components/Row';
 import { RowGroup } from '@/shared/components/RowGroup';
 import { StatusMessage } from '@/shared/components/StatusMessage';
 import { useFormatter, useNow, usePatients } from '@/shared/hooks/useStoreState';
 import { Footnote } from '@/shared/primitives/Footnote';
 
-import { describeRecordCounts } from '../helpers/backupText';
 import type { RestoreStep } from '../hooks/useRestore';
 import { MissingWeeksBanner } from './MissingWeeksBanner';
 

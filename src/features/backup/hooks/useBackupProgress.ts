@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { AppState } from 'react-native';
 
 import type { BackupProgress, ProgressListener } from '../helpers/backupFormat';
 
@@ -13,6 +14,8 @@ export function useBackupProgress(): ProgressState {
 
   function handleProgress(nextProgress: BackupProgress): Promise<void> {
     setProgress(nextProgress);
+    // Android suspends timers in the background, which would pause the work.
+    if (AppState.currentState === 'background') return Promise.resolve();
     // Yields to the event loop, so that the bar renders before the next patient blocks the thread.
     return new Promise((resolve) => setTimeout(resolve));
   }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { StorageLimitError } from '@/domain/limits';
@@ -25,6 +25,7 @@ interface RestoreState {
   /** The device's own partitions that block the restore. */
   blockingPartitions: FailedPartition[];
   chooseFile(): Promise<void>;
+  inspectAgain(): Promise<void>;
   confirmRestore(): Promise<void>;
 }
 
@@ -34,11 +35,11 @@ export function useRestore(): RestoreState {
   const session = useFormSession();
   const { progress, trackProgress } = useBackupProgress();
   const [step, setStep] = useState<RestoreStep>({ name: 'choose' });
+  const pickedBackupRef = useRef<Backup | null>(null);
   const { error } = session;
 
-  async function chooseFile(): Promise<void> {
-    setStep({ name: 'choose' });
-    const backup = await pickBackup(runtime);
+  async function inspectPickedBackup(): Promise<void> {
+    const backup = pickedBackupRef.current;
     if (backup === null) return;
 
     const additions = await trackProgress((onProgress) =>
@@ -47,6 +48,12 @@ export function useRestore(): RestoreState {
     setStep(
       additions.length === 0 ? { name: 'nothingToAdd' } : { name: 'confirm', backup, additions },
     );
+  }
+
+  async function chooseFile(): Promise<void> {
+    setStep({ name: 'choose' });
+    pickedBackupRef.current = await pickBackup(runtime);
+    await inspectPickedBackup();
   }
 
   async function confirmRestore(): Promise<void> {
@@ -71,6 +78,7 @@ export function useRestore(): RestoreState {
     errorMessage: describeError(),
     blockingPartitions: error instanceof UnreadableDeviceDataError ? error.partitions : [],
     chooseFile: () => session.run(chooseFile),
+    inspectAgain: () => session.run(inspectPickedBackup),
     confirmRestore: () => session.run(confirmRestore),
   };
 }

@@ -19,6 +19,7 @@ export function RestoreScreen(): ReactElement {
     errorMessage,
     blockingPartitions,
     chooseFile,
+    inspectAgain,
     confirmRestore,
   } = useRestore();
   const mainActions = {
@@ -47,7 +48,7 @@ export function RestoreScreen(): ReactElement {
       <UnavailableEntriesBanner
         partitions={blockingPartitions}
         message={t('restore.deviceUnreadable')}
-        onAttempted={chooseFile}
+        onAttempted={inspectAgain}
       />
       <RestoreStepBody step={step} />
     </StackScreen>

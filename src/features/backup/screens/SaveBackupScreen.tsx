@@ -1,8 +1,7 @@
-import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { describeLastBackup } from '@/i18n/phrases';
+import { describeLastBackup } from '@/i18n/backupText';
 import { Row } from '@/shared/components/Row';
 import { RowGroup } from '@/shared/components/RowGroup';
 import { StackScreen } from '@/shared/components/StackScreen';
@@ -14,9 +13,8 @@ import { Footnote } from '@/shared/primitives/Footnote';
 import { useRuntime } from '@/shared/providers/RuntimeContext';
 
 import { BackupProgressBar } from '../components/BackupProgressBar';
-import { MissingWeeksBanner } from '../components/MissingWeeksBanner';
+import { SavedBackupSummary } from '../components/SavedBackupSummary';
 import { BackupError } from '../helpers/backupFormat';
-import { describeRecordCounts } from '../helpers/backupText';
 import { useBackupProgress } from '../hooks/useBackupProgress';
 import { saveBackup, type SavedBackup } from '../services/saveBackup';
 
@@ -30,34 +28,12 @@ export function SaveBackupScreen(): ReactElement {
   const session = useFormSession();
   const { progress, trackProgress } = useBackupProgress();
   const [savedBackup, setSavedBackup] = useState<SavedBackup | null>(null);
-  const privacyNote = <Footnote glyph="lock-open-outline" text={t('backup.privacy')} />;
 
   async function runBackup(): Promise<void> {
     setSavedBackup(await trackProgress((onProgress) => saveBackup(runtime, onProgress)));
   }
 
-  if (savedBackup) {
-    const { patients } = savedBackup.contents;
-    const hasGaps = patients.some(({ missingWeekStarts }) => missingWeekStarts.length > 0);
-    return (
-      <StackScreen
-        title={t('backup.title')}
-        footer={<Button label={t('common.done')} onPress={() => router.back()} />}
-      >
-        <MissingWeeksBanner patients={patients} />
-        <StatusMessage
-          isAnnounced
-          glyph="checkmark"
-          title={t(hasGaps ? 'backup.partialTitle' : 'backup.savedTitle')}
-          message={describeRecordCounts(patients.length, savedBackup.entryCount, formatter)}
-        />
-        <RowGroup>
-          <Row glyph="document-outline" label={savedBackup.fileName} />
-        </RowGroup>
-        {privacyNote}
-      </StackScreen>
-    );
-  }
+  if (savedBackup) return <SavedBackupSummary {...savedBackup} />;
 
   const footer = (
     <>
@@ -96,7 +72,7 @@ export function SaveBackupScreen(): ReactElement {
         />
         <Row glyph="time-outline" label={describeLastBackup(lastBackupAt, now, formatter)} />
       </RowGroup>
-      {privacyNote}
+      <Footnote glyph="lock-open-outline" text={t('backup.privacy')} />
     </StackScreen>
   );
 }

@@ -56,7 +56,7 @@ async function collectEntryIds(storage: KeyValueStorage): Promise<Set<string>> {
 }
 
 /** Groups the entries that are not in knownIds by weekStart, and adds their ids to knownIds. */
-function claimNewEntries(entries: Entry[], knownIds: Set<string>): Map<string, Entry[]> {
+function groupNewEntriesByWeek(entries: Entry[], knownIds: Set<string>): Map<string, Entry[]> {
   const entriesByWeek = new Map<string, Entry[]>();
   for (const entry of entries) {
     if (knownIds.has(entry.id)) continue;
@@ -84,7 +84,7 @@ export async function createMergePlanner(storage: KeyValueStorage): Promise<Merg
 
     const partitions: LoadedPartition[] = [];
     let entryCount = 0;
-    for (const [weekStart, newEntries] of claimNewEntries(entries, knownIds)) {
+    for (const [weekStart, newEntries] of groupNewEntriesByWeek(entries, knownIds)) {
       const stored = await readPartition(storage, { patientId: patient.id, weekStart });
       assertWithinLimit('weeklyEntryCount', stored.entries.length + newEntries.length);
       partitions.push(createPartition(stored, [...stored.entries, ...newEntries]));

@@ -21,6 +21,7 @@ import { Chip } from '@/shared/primitives/Chip';
 import { layout } from '@/shared/theme/layout';
 import { SPACE } from '@/shared/theme/tokens';
 
+import { listNotePhrases } from '../helpers/noteChips';
 import { PortionPicker } from './PortionPicker';
 
 interface DrinkFieldsProps {
@@ -50,7 +51,7 @@ export function DrinkFields({ draft, fluidType, onChange }: DrinkFieldsProps): R
       isSelected: isDraftDeclined(draft, context),
       onPress: () => onChange(toggleDeclined(draft, context)),
     },
-    ...[t('drink.viaStraw'), t('drink.withMeds')].map((phrase) => ({
+    ...listNotePhrases().map((phrase) => ({
       label: phrase,
       isSelected: hasPhrase(draft.note, phrase),
       onPress: () => onChange({ ...draft, note: togglePhrase(draft.note, phrase) }),

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Entry } from '@/domain/schemas';
-import { formatCaregiverName } from '@/i18n/phrases';
+import { formatCaregiverName } from '@/i18n/entryText';
 import { Field } from '@/shared/components/Field';
 import { FluidTiles } from '@/shared/components/FluidTiles';
 import { StackScreen } from '@/shared/components/StackScreen';
@@ -14,8 +14,8 @@ import { Footnote } from '@/shared/primitives/Footnote';
 import { useRuntime } from '@/shared/providers/RuntimeContext';
 
 import { useEntryDraft } from '../hooks/useEntryDraft';
-import { removeEntry, reviseEntry } from '../services/entries';
-import { confirmEntryRemoval } from '../services/entryPrompts';
+import { deleteEntry, updateEntry } from '../services/entries';
+import { confirmEntryDeletion } from '../services/entryPrompts';
 import { DrinkFields } from './DrinkFields';
 import { EntryPatientField } from './EntryPatientField';
 import { EntryTimeFields } from './EntryTimeFields';
@@ -35,12 +35,12 @@ export function EntryEditor({ entry }: EntryEditorProps): ReactElement {
 
   async function saveChanges(): Promise<void> {
     // Saving an unchanged entry must not mark it as edited.
-    if (edits !== null && hasChanges) await reviseEntry(runtime, entry.id, edits);
+    if (edits !== null && hasChanges) await updateEntry(runtime, entry.id, edits);
   }
 
   async function confirmAndDelete(): Promise<void> {
-    if (!(await confirmEntryRemoval(runtime, entry))) return;
-    await session.submit(() => removeEntry(runtime, entry.id));
+    if (!(await confirmEntryDeletion(runtime, entry))) return;
+    await session.submit(() => deleteEntry(runtime, entry.id));
   }
 
   return (

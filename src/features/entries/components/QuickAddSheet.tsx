@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { createDrinkDraft, getTakenMl, validateDrinkDraft, type Drink } from '@/domain/drinkDraft';
-import { removePhrase } from '@/domain/notePhrases';
 import type { FluidType, Patient } from '@/domain/schemas';
 import { formatTimestamp } from '@/domain/time';
 import { DateTimeDialog } from '@/shared/components/DateTimeDialog';
@@ -16,8 +15,9 @@ import { ErrorText } from '@/shared/primitives/ErrorText';
 import { useRuntime } from '@/shared/providers/RuntimeContext';
 import { layout } from '@/shared/theme/layout';
 
+import { hasTypedText } from '../helpers/noteChips';
 import { useDrinkTime } from '../hooks/useDrinkTime';
-import { recordEntry } from '../services/entries';
+import { addEntry } from '../services/entries';
 import { showUndoToast } from '../services/entryPrompts';
 import { DrinkFields } from './DrinkFields';
 import { TotalPreview } from './TotalPreview';
@@ -41,13 +41,11 @@ export function QuickAddSheet({ patient, fluidType }: QuickAddSheetProps): React
   const { pickedTime, isFuture, pickTime } = useDrinkTime();
   const { drink } = validateDrinkDraft(draft, formatter.unit);
 
-  const chipPhrases = [t('drink.declined'), t('drink.viaStraw'), t('drink.withMeds')];
-  const hasTypedNote = chipPhrases.reduce(removePhrase, draft.note) !== '';
-  const session = useSheetSession(hasTypedNote);
+  const session = useSheetSession(hasTypedText(draft.note));
 
   async function logDrink(validDrink: Drink): Promise<void> {
     const loggedAt = formatTimestamp(pickedTime ?? new Date());
-    const entry = await recordEntry(runtime, {
+    const entry = await addEntry(runtime, {
       id: entryId,
       patientId: patient.id,
       fluidType,
@@ -58,6 +56,15 @@ export function QuickAddSheet({ patient, fluidType }: QuickAddSheetProps): React
     await session.close();
     showUndoToast(runtime, entry, { showsTime: pickedTime !== null });
   }
+
+  const preview = (
+    <TotalPreview
+      patient={patient}
+      entryId={entryId}
+      day={pickedTime ?? now}
+      amountMl={getTakenMl(draft.amount, formatter.unit)}
+    />
+  );
 
   const footer = (
     <>
@@ -97,13 +104,10 @@ export function QuickAddSheet({ patient, fluidType }: QuickAddSheetProps): React
       subtitle={patient.cardNote}
       footer={footer}
     >
+      {/* Going over a limit must be visible without scrolling, on a small phone too. */}
+      {patient.targetType === 'limit' && preview}
       <DrinkFields draft={draft} fluidType={fluidType} onChange={setDraft} />
-      <TotalPreview
-        patient={patient}
-        entryId={entryId}
-        day={pickedTime ?? now}
-        amountMl={getTakenMl(draft.amount, formatter.unit)}
-      />
+      {patient.targetType === 'goal' && preview}
     </Sheet>
   );
 }

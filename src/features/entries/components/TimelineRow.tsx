@@ -16,8 +16,8 @@ import { defineStyles } from '@/shared/theme/defineStyles';
 import { RADIUS, SPACE } from '@/shared/theme/tokens';
 
 import type { TimelineItem } from '../helpers/timeline';
-import { removeEntry } from '../services/entries';
-import { confirmEntryRemoval } from '../services/entryPrompts';
+import { deleteEntry } from '../services/entries';
+import { confirmEntryDeletion } from '../services/entryPrompts';
 
 /** An entry that swipes left to delete. The rows of one period together draw one card. */
 export const TimelineRow = memo(function TimelineRow({
@@ -33,9 +33,9 @@ export const TimelineRow = memo(function TimelineRow({
   const swipeableRef = useRef<SwipeableMethods>(null);
 
   async function confirmAndDelete(): Promise<void> {
-    const isConfirmed = await confirmEntryRemoval(runtime, entry);
+    const isConfirmed = await confirmEntryDeletion(runtime, entry);
     swipeableRef.current?.close();
-    if (isConfirmed) await reportSaveFailure(runtime, removeEntry(runtime, entry.id));
+    if (isConfirmed) await reportSaveFailure(runtime, deleteEntry(runtime, entry.id));
   }
 
   function renderDeleteButton(): ReactElement {

@@ -7,7 +7,7 @@ import { summarizeDay } from '@/domain/daySummaries';
 import { calculateTotalMl } from '@/domain/entries';
 import { calculateProgress } from '@/domain/progress';
 import type { Patient } from '@/domain/schemas';
-import { describeBalance, describeTarget } from '@/i18n/phrases';
+import { describeBalance, describeTarget } from '@/i18n/progressText';
 import { PercentBadge } from '@/shared/components/PercentBadge';
 import { UnavailableEntriesBanner } from '@/shared/components/UnavailableEntriesBanner';
 import { ZoneBar } from '@/shared/components/ZoneBar';

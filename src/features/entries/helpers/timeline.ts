@@ -21,7 +21,9 @@ function getDayPeriod(entry: Entry): DayPeriod {
 
 /** Lists the patients' entries newest first, marking where each period of the day starts and ends. */
 export function buildTimeline(patientDays: PatientDay[]): TimelineItem[] {
-  const namesById = new Map(patientDays.map(({ patient }) => [patient.id, patient.name]));
+  const namesById = new Map(
+    patientDays.map(({ patient, distinctName }) => [patient.id, distinctName]),
+  );
   const entries = sortNewestFirst(patientDays.flatMap((patientDay) => patientDay.entries));
   const items = entries.map((entry) => ({
     entry,

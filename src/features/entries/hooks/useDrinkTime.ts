@@ -1,26 +1,25 @@
 import { useState } from 'react';
 
-import { getMinuteOfDay, isInSameMinute, resolvePastTime } from '@/domain/time';
+import { getMinuteOfDay, isInSameMinute, resolvePastTime, setMinuteOfDay } from '@/domain/time';
+import { useNow } from '@/shared/hooks/useStoreState';
 
-interface DrinkTimeChoice {
+interface DrinkTime {
   /** Null means the moment at which Log is pressed. */
   pickedTime: Date | null;
   isFuture: boolean;
+  pickTime(pickerValue: Date): void;
 }
 
-const CURRENT_TIME: DrinkTimeChoice = { pickedTime: null, isFuture: false };
-
 /** The state of Quick-add's time button. */
-export function useDrinkTime(): DrinkTimeChoice & { pickTime(pickerValue: Date): void } {
-  const [choice, setChoice] = useState(CURRENT_TIME);
+export function useDrinkTime(): DrinkTime {
+  const now = useNow();
+  const [pickedTime, setPickedTime] = useState<Date | null>(null);
 
   function pickTime(pickerValue: Date): void {
-    const now = new Date();
-    const pastTime = resolvePastTime(getMinuteOfDay(pickerValue), now);
-    if (pastTime === null) setChoice({ pickedTime: pickerValue, isFuture: true });
-    else if (isInSameMinute(pastTime, now)) setChoice(CURRENT_TIME);
-    else setChoice({ pickedTime: pastTime, isFuture: false });
+    const minuteOfDay = getMinuteOfDay(pickerValue);
+    const time = resolvePastTime(minuteOfDay, now) ?? setMinuteOfDay(now, minuteOfDay);
+    setPickedTime(isInSameMinute(time, now) ? null : time);
   }
 
-  return { ...choice, pickTime };
+  return { pickedTime, isFuture: pickedTime !== null && pickedTime > now, pickTime };
 }

@@ -6,7 +6,7 @@ import { createDrinkDraft, validateDrinkDraft, type DrinkDraft } from '@/domain/
 import { normalizeLine } from '@/domain/names';
 import type { Entry } from '@/domain/schemas';
 import { formatTimestamp, isInSameMinute, truncateToMinute } from '@/domain/time';
-import { describeCaregiverNameError } from '@/i18n/phrases';
+import { describeCaregiverNameError } from '@/i18n/validationText';
 import { useFormatter, useNow } from '@/shared/hooks/useStoreState';
 
 import type { EntryEdits } from '../services/entries';

@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { listPatientDays } from '@/domain/patientOrder';
-import { formatEntryCount, formatList, joinWithDots } from '@/i18n/phrases';
+import { formatEntryCount } from '@/i18n/entryText';
+import { formatList, joinWithDots } from '@/i18n/listText';
 import { StatusMessage } from '@/shared/components/StatusMessage';
 import { TabScreen } from '@/shared/components/TabScreen';
 import { TabTitle } from '@/shared/components/TabTitle';
@@ -80,7 +81,7 @@ export function TodayScreen(): ReactElement {
     <StatusMessage title={t('today.emptyTitle')} message={t('today.emptyMessage')}>
       <Button
         variant="outlined"
-        label={t('notFound.action')}
+        label={t('common.goToPatients')}
         onPress={() => router.navigate('/')}
       />
     </StatusMessage>

@@ -19,7 +19,7 @@ export type EntryEdits = Omit<Entry, 'id' | 'createdAt' | 'editedBy' | 'editedAt
 type NewEntry = Omit<Entry, 'caregiverName' | 'createdAt' | 'editedBy' | 'editedAt'>;
 
 /** Reads the entry's partition, and returns it with the entry appended or replaced by id. */
-async function buildPartitionWith(
+async function buildPartitionWithEntry(
   { platform, store }: Runtime,
   entry: Entry,
 ): Promise<LoadedPartition> {
@@ -40,7 +40,7 @@ async function buildPartitionWith(
   return createPartition(partition, [...partition.entries, entry]);
 }
 
-async function buildPartitionWithout(
+async function buildPartitionWithoutEntry(
   { platform }: Runtime,
   entry: Entry,
 ): Promise<LoadedPartition> {
@@ -52,7 +52,7 @@ async function buildPartitionWithout(
 }
 
 /** Saves the entry under the current caregiver's name, and returns it. */
-export async function recordEntry(runtime: Runtime, newEntry: NewEntry): Promise<Entry> {
+export async function addEntry(runtime: Runtime, newEntry: NewEntry): Promise<Entry> {
   const entry = {
     ...newEntry,
     caregiverName: runtime.store.getState().preferences.caregiverName,
@@ -61,13 +61,13 @@ export async function recordEntry(runtime: Runtime, newEntry: NewEntry): Promise
     editedAt: null,
   };
   await runTransaction(runtime, async () => ({
-    partitions: [await buildPartitionWith(runtime, entry)],
+    partitions: [await buildPartitionWithEntry(runtime, entry)],
   }));
   return entry;
 }
 
 /** Applies edits to a loaded entry. A move to another patient or week is one transaction. */
-export function reviseEntry(
+export function updateEntry(
   runtime: Runtime,
   entryId: string,
   edits: Partial<EntryEdits>,
@@ -83,17 +83,17 @@ export function reviseEntry(
       editedBy: preferences.caregiverName,
       editedAt: formatTimestamp(new Date()),
     };
-    const destination = await buildPartitionWith(runtime, revised);
+    const destination = await buildPartitionWithEntry(runtime, revised);
     if (isSamePartition(destination, getPartitionId(original)))
       return { partitions: [destination] };
-    return { partitions: [destination, await buildPartitionWithout(runtime, original)] };
+    return { partitions: [destination, await buildPartitionWithoutEntry(runtime, original)] };
   });
 }
 
 /** Removes a loaded entry from wherever it is now. Does nothing if it is already gone. */
-export function removeEntry(runtime: Runtime, entryId: string): Promise<void> {
+export function deleteEntry(runtime: Runtime, entryId: string): Promise<void> {
   return runTransaction(runtime, async () => {
     const entry = findLoadedEntry(runtime.store.getState().partitions, entryId);
-    return { partitions: entry ? [await buildPartitionWithout(runtime, entry)] : [] };
+    return { partitions: entry ? [await buildPartitionWithoutEntry(runtime, entry)] : [] };
   });
 }

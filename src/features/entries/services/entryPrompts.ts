@@ -2,12 +2,13 @@ import { t } from 'i18next';
 
 import { isDeclined } from '@/domain/entries';
 import type { Entry } from '@/domain/schemas';
-import { describeEntry, joinWithDots } from '@/i18n/phrases';
+import { describeEntry } from '@/i18n/entryText';
+import { joinWithDots } from '@/i18n/listText';
 import type { Runtime } from '@/shared/store/runtime';
 import { selectFormatter, selectPatient } from '@/shared/store/selectors';
 import { hideToast, showToast } from '@/shared/store/toasts';
 
-import { removeEntry } from './entries';
+import { deleteEntry } from './entries';
 
 function summarizeEntry(
   { store }: Runtime,
@@ -35,7 +36,7 @@ export function showUndoToast(
   async function handleUndo(): Promise<void> {
     hideToast(runtime);
     try {
-      await removeEntry(runtime, entry.id);
+      await deleteEntry(runtime, entry.id);
     } catch (error) {
       runtime.platform.logError(error);
       showToast(runtime, { kind: 'error', message: t('errors.saveFailed'), action });
@@ -45,7 +46,7 @@ export function showUndoToast(
   showToast(runtime, { kind: 'success', message, action });
 }
 
-export function confirmEntryRemoval(runtime: Runtime, entry: Entry): Promise<boolean> {
+export function confirmEntryDeletion(runtime: Runtime, entry: Entry): Promise<boolean> {
   return runtime.platform.confirmAction({
     title: t('entry.deleteTitle'),
     message: summarizeEntry(runtime, entry, { showsTime: true }),

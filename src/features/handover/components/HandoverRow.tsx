@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { PatientHandover } from '@/domain/handover';
-import { joinWithCommas } from '@/i18n/phrases';
+import { joinWithCommas } from '@/i18n/listText';
 import { VolumeText } from '@/shared/components/VolumeText';
 import { useFormatter, useNow } from '@/shared/hooks/useStoreState';
 import { AppText } from '@/shared/primitives/AppText';
@@ -41,7 +41,7 @@ export function HandoverRow({ summary }: HandoverRowProps): ReactElement {
   return (
     <Touchable
       label={joinWithCommas([
-        patient.name,
+        summary.distinctName,
         total,
         drinks,
         todayStatus,
@@ -55,7 +55,7 @@ export function HandoverRow({ summary }: HandoverRowProps): ReactElement {
       <Avatar name={patient.name} tone={todayProgress?.tone} />
       <View style={layout.fill}>
         <View style={[layout.splitRow, styles.nameLine]}>
-          <RowText preset="bodyStrong">{patient.name}</RowText>
+          <RowText preset="bodyStrong">{summary.distinctName}</RowText>
           {isComplete && <VolumeText amountMl={summary.totalMl} />}
         </View>
         <View style={layout.splitRow}>

@@ -2,7 +2,7 @@ import { t } from 'i18next';
 
 import type { Handover, PatientHandover } from '@/domain/handover';
 import type { Formatter } from '@/i18n/formatter';
-import { joinWithDots } from '@/i18n/phrases';
+import { joinWithDots } from '@/i18n/listText';
 import { html, type Markup } from '@/shared/print/markup';
 import { formatPrintedTime, renderPrintDocument } from '@/shared/print/printDocument';
 
@@ -32,7 +32,7 @@ function renderPatientRows(summary: PatientHandover, now: Date, formatter: Forma
   ]);
   return html`<tbody class="unbroken">
     <tr class="lead">
-      <td><strong>${summary.patient.name}</strong></td>
+      <td><strong>${summary.distinctName}</strong></td>
       ${renderFigureCells(summary, now, formatter)}
     </tr>
     <tr class="detail">
@@ -47,9 +47,9 @@ export function renderHandoverHtml(handover: Handover, now: Date, formatter: For
       <tr>
         <th style="width: 25%">${t('entry.patient')}</th>
         <th class="number" style="width: 11%">${t('report.total')}</th>
-        <th class="number" style="width: 10%">${t('handover.columns.drinks')}</th>
-        <th class="number" style="width: 11%">${t('handover.columns.declined')}</th>
-        <th class="note" style="width: 21%">${t('handover.columns.lastSip')}</th>
+        <th class="number" style="width: 10%">${t('report.columns.drinks')}</th>
+        <th class="number" style="width: 11%">${t('report.columns.declined')}</th>
+        <th class="note" style="width: 21%">${t('report.columns.lastSip')}</th>
         <th>${t('common.today')}</th>
       </tr>
     </thead>

@@ -6,7 +6,9 @@ import type { PatientHandover } from '@/domain/handover';
 import { removePhrase } from '@/domain/notePhrases';
 import type { Progress } from '@/domain/progress';
 import type { Formatter } from '@/i18n/formatter';
-import { describeBalance, formatCaregiverName, formatList, joinWithDots } from '@/i18n/phrases';
+import { formatCaregiverName } from '@/i18n/entryText';
+import { formatList, joinWithDots } from '@/i18n/listText';
+import { describeComparison } from '@/i18n/progressText';
 
 /** Returns the distinct notes in quotes, without the "declined" that declinedCount already states. */
 export function describeNotes({ entries }: PatientHandover): string {
@@ -35,9 +37,6 @@ export function describeCaregivers(caregiverNames: string[]): string {
   return formatList(caregiverNames.map(formatCaregiverName));
 }
 
-/** Returns the percent of a goal, or the balance of a limit. */
 export function describeTodayStatus(progress: Progress, formatter: Formatter): string {
-  if (progress.targetType === 'goal')
-    return t('handover.percentToday', { percent: progress.percent });
-  return t('handover.balanceToday', { balance: describeBalance(progress, formatter) });
+  return t('handover.todayStatus', { comparison: describeComparison(progress, formatter) });
 }

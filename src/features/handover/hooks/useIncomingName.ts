@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { normalizeLine } from '@/domain/names';
-import { describeCaregiverNameError } from '@/i18n/phrases';
+import { describeCaregiverNameError } from '@/i18n/validationText';
 
 type NameChoice = { kind: 'none' } | { kind: 'recent' | 'typed'; text: string };
 

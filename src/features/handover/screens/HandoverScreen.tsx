@@ -88,7 +88,9 @@ export function HandoverScreen(): ReactElement {
           />
         )
       }
-      errorMessage={printAction.error === null ? session.errorMessage : t('errors.printFailed')}
+      errorMessage={
+        session.errorMessage ?? (printAction.error === null ? null : t('errors.printFailed'))
+      }
       footer={footer}
     >
       {hasPatients ? (

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import Svg, { Rect } from 'react-native-svg';
 
 import { isDayLoading, type DaySummary } from '@/domain/daySummaries';
-import { describeBalance, describeProgress, describeZone, joinWithCommas } from '@/i18n/phrases';
+import { joinWithCommas } from '@/i18n/listText';
+import { describeBalance, describeProgress, describeZone } from '@/i18n/progressText';
 import { useFormatter } from '@/shared/hooks/useStoreState';
 import { AppText } from '@/shared/primitives/AppText';
 import { Touchable } from '@/shared/primitives/Touchable';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { isDayLoading, type DaySummary } from '@/domain/daySummaries';
 import { sortNewestFirst } from '@/domain/entries';
-import { formatEntryCount } from '@/i18n/phrases';
+import { formatEntryCount } from '@/i18n/entryText';
 import { EntryRow } from '@/shared/components/EntryRow';
 import { Row } from '@/shared/components/Row';
 import { RowGroup } from '@/shared/components/RowGroup';

@@ -5,7 +5,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { summarizeDay } from '@/domain/daySummaries';
 import type { FluidType, Patient } from '@/domain/schemas';
-import { describeBalance, describeProgress, describeZone, joinWithCommas } from '@/i18n/phrases';
+import { joinWithCommas } from '@/i18n/listText';
+import { describeBalance, describeProgress, describeZone } from '@/i18n/progressText';
 import { FluidTiles } from '@/shared/components/FluidTiles';
 import { UnavailableEntriesBanner } from '@/shared/components/UnavailableEntriesBanner';
 import { useFormatter, useNow, usePatientLog } from '@/shared/hooks/useStoreState';

@@ -35,7 +35,7 @@ export function PatientForm({ patient }: PatientFormProps): ReactElement {
   );
 
   function handleSave(): void {
-    const details = draftState.validateForSave();
+    const details = draftState.submitDraft();
     if (details === null) return;
     void session.submit(() =>
       patient
@@ -46,7 +46,11 @@ export function PatientForm({ patient }: PatientFormProps): ReactElement {
 
   async function confirmAndDelete(deletedPatient: Patient): Promise<void> {
     if (!(await confirmPatientDeletion(runtime, deletedPatient))) return;
-    await session.run(() => deletePatient(runtime, deletedPatient.id).then(session.closeToTabs));
+    await session.run(async () => {
+      await deletePatient(runtime, deletedPatient.id);
+      // Also closes the patient's detail screen, which is underneath.
+      await session.close(2);
+    });
   }
 
   return (

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { listLoadedEntries } from '@/domain/partitions';
-import { formatCaregiverName } from '@/i18n/phrases';
+import { formatCaregiverName } from '@/i18n/entryText';
 import { Banner } from '@/shared/components/Banner';
 import {
   useFormatter,

@@ -4,7 +4,7 @@ import Animated, { useAnimatedProps } from 'react-native-reanimated';
 import Svg, { Circle } from 'react-native-svg';
 
 import type { Tone } from '@/domain/progress';
-import { formatPercent } from '@/i18n/phrases';
+import { formatPercent } from '@/i18n/progressText';
 import { useAnimatedNumber } from '@/shared/hooks/useAnimatedNumber';
 import { useFontScale } from '@/shared/hooks/useFontScale';
 import { AppText } from '@/shared/primitives/AppText';
@@ -48,11 +48,7 @@ export const ProgressRing = memo(function ProgressRing({
           animatedProps={arcProps}
         />
       </Svg>
-      <AppText
-        preset="captionStrong"
-
-        style={styles.label}
-      >
+      <AppText preset="captionStrong" style={styles.label}>
         {percent === null ? '–' : formatPercent(percent)}
       </AppText>
     </View>

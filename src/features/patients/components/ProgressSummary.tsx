@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Progress } from '@/domain/progress';
-import { describeBalance, describeProgress, describeTarget } from '@/i18n/phrases';
+import { isOverLimit, type Progress } from '@/domain/progress';
+import { describeBalance, describeProgress, describeTarget } from '@/i18n/progressText';
 import { PercentBadge } from '@/shared/components/PercentBadge';
 import { ZoneBar } from '@/shared/components/ZoneBar';
 import { useFormatter } from '@/shared/hooks/useStoreState';
@@ -18,7 +18,7 @@ interface ProgressSummaryProps {
 /** Today's total, zone bar, last sip and balance on a patient's card. */
 export function ProgressSummary({ progress, lastSip }: ProgressSummaryProps): ReactElement {
   const formatter = useFormatter();
-  const isOverLimit = progress.balance?.kind === 'overLimit';
+  const isEmphasized = isOverLimit(progress);
   return (
     <>
       <View role="group" aria-label={describeProgress(progress, formatter)} style={layout.splitRow}>
@@ -36,7 +36,10 @@ export function ProgressSummary({ progress, lastSip }: ProgressSummaryProps): Re
             {lastSip}
           </AppText>
         </View>
-        <AppText preset={isOverLimit ? 'label' : 'secondary'} color={isOverLimit ? 'red' : 'muted'}>
+        <AppText
+          preset={isEmphasized ? 'label' : 'secondary'}
+          color={isEmphasized ? 'red' : 'muted'}
+        >
           {describeBalance(progress, formatter)}
         </AppText>
       </View>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import type { PatientDay } from '@/domain/patientOrder';
-import { describeProgress } from '@/i18n/phrases';
+import { describeProgress } from '@/i18n/progressText';
 import { useAlphabeticalPatients } from '@/shared/hooks/useAlphabeticalPatients';
 import { useFormatter } from '@/shared/hooks/useStoreState';
 import { AppText } from '@/shared/primitives/AppText';

@@ -1,11 +1,14 @@
 import { useRef, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { calculateAxisMaximumMl, type DaySummary } from '@/domain/daySummaries';
 import { SPACE } from '@/shared/theme/tokens';
 
 import { DayBar, PLOT_HEIGHT } from './DayBar';
 import { TARGET_LINE_HEIGHT, TargetLine } from './TargetLine';
+
+/** At these window widths, all seven bars fit only without the side margins. */
+const FULL_WIDTH_RANGE = { minimum: 360, maximum: 386 };
 
 interface WeekChartProps {
   days: DaySummary[];
@@ -21,6 +24,8 @@ export function WeekChart({
   onSelect,
 }: WeekChartProps): ReactElement {
   const scrollViewRef = useRef<ScrollView>(null);
+  const { width } = useWindowDimensions();
+  const needsFullWidth = width >= FULL_WIDTH_RANGE.minimum && width < FULL_WIDTH_RANGE.maximum;
   const axisMaximumMl = calculateAxisMaximumMl(days, targetMl);
   const targetY = PLOT_HEIGHT * (1 - targetMl / axisMaximumMl);
 
@@ -32,7 +37,7 @@ export function WeekChart({
       horizontal
       alwaysBounceHorizontal={false}
       onContentSizeChange={() => scrollViewRef.current?.scrollToEnd({ animated: false })}
-      style={styles.scrollView}
+      style={!needsFullWidth && styles.inset}
       contentContainerStyle={styles.content}
     >
       <View role="radiogroup" style={styles.bars}>
@@ -57,7 +62,7 @@ export function WeekChart({
 }
 
 const styles = StyleSheet.create({
-  scrollView: { marginHorizontal: SPACE.sm },
+  inset: { marginHorizontal: SPACE.sm },
   content: { flexGrow: 1, paddingBottom: SPACE.md },
   bars: { flexGrow: 1, flexDirection: 'row' },
   targetLine: { position: 'absolute', left: 6, right: 6, pointerEvents: 'none' },

@@ -5,7 +5,7 @@ import { findLastLoadedSipAt, getElapsedTime } from '@/domain/lastSip';
 import type { PatientPartitions } from '@/domain/partitions';
 import type { Patient } from '@/domain/schemas';
 import type { Formatter } from '@/i18n/formatter';
-import { joinWithDots } from '@/i18n/phrases';
+import { joinWithDots } from '@/i18n/listText';
 
 function formatElapsedTime(instant: Date, now: Date, formatter: Formatter): string {
   const elapsed = getElapsedTime(instant, now);

@@ -9,7 +9,7 @@ import {
   type PatientValidation,
 } from '@/domain/patientDraft';
 import type { TargetType } from '@/domain/schemas';
-import { describeVolumeError } from '@/i18n/phrases';
+import { describeVolumeError } from '@/i18n/validationText';
 import { useFormatter } from '@/shared/hooks/useStoreState';
 
 export interface PatientDraftState {
@@ -19,7 +19,7 @@ export interface PatientDraftState {
   updateDraft(changes: Partial<PatientDraft>): void;
   setTargetType(targetType: TargetType): void;
   /** Returns the valid details, or null. From then on, empty required fields show their errors. */
-  validateForSave(): PatientDetails | null;
+  submitDraft(): PatientDetails | null;
 }
 
 export function usePatientDraft(initialDraft: PatientDraft): PatientDraftState {
@@ -65,7 +65,7 @@ export function usePatientDraft(initialDraft: PatientDraft): PatientDraftState {
     hasChanges: JSON.stringify(draft) !== JSON.stringify(initialDraft),
     updateDraft,
     setTargetType,
-    validateForSave() {
+    submitDraft() {
       setWasSaveAttempted(true);
       return details;
     },

@@ -1,13 +1,11 @@
 import { t } from 'i18next';
 
-import type { Patient } from '@/domain/schemas';
-import { formatList } from '@/i18n/phrases';
+import { formatList } from '@/i18n/listText';
 
 const MAX_LISTED_ITEM_COUNT = 3;
 
 /** Returns, for example, "Time to offer Rosa, Walter and 10 others a sip". */
-export function formatReminderBody(patients: Patient[]): string {
-  const names = patients.map((patient) => patient.name);
+export function formatReminderBody(names: string[]): string {
   if (names.length <= MAX_LISTED_ITEM_COUNT)
     return t('reminders.body', { name: formatList(names) });
 

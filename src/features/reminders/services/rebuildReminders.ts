@@ -1,8 +1,10 @@
+import { buildDistinctNames } from '@/domain/names';
 import { buildReminderSchedule } from '@/domain/reminderSchedule';
-import type { ReminderStopReason, ScheduledReminder } from '@/domain/schemas';
+import type { ScheduledReminder } from '@/domain/schemas';
 import { formatTimestamp } from '@/domain/time';
 import { savePreferences } from '@/features/settings/services/preferences';
 import type { Runtime } from '@/shared/store/runtime';
+import type { ReminderFailure } from '@/shared/store/state';
 import { runTransaction } from '@/shared/store/transactions';
 
 import { formatReminderBody } from '../helpers/reminderBody';
@@ -12,7 +14,7 @@ const MIN_LEAD_TIME_MS = 1_000;
 
 interface RebuildResult {
   reminders: ScheduledReminder[];
-  failure: ReminderStopReason | null;
+  failure: ReminderFailure | null;
 }
 
 async function scheduleNotifications(
@@ -27,13 +29,15 @@ async function scheduleNotifications(
     maxPendingCount: notifier.maxPendingCount,
   });
 
+  const distinctNames = buildDistinctNames(store.getState().patients);
   const reminders: ScheduledReminder[] = [];
   for (const { patientId, patients, fireAt } of schedule) {
     if (isSuperseded()) break;
     // Time passes between the calls, and iOS rejects a trigger in the past.
     if (fireAt.getTime() - Date.now() < MIN_LEAD_TIME_MS) continue;
 
-    const notificationId = await notifier.schedule(patientId, fireAt, formatReminderBody(patients));
+    const body = formatReminderBody(patients.map(({ id, name }) => distinctNames.get(id) ?? name));
+    const notificationId = await notifier.schedule(patientId, fireAt, body);
     for (const patient of patients) {
       reminders.push({ notificationId, patientId: patient.id, fireAt: formatTimestamp(fireAt) });
     }
@@ -46,17 +50,18 @@ async function replaceNotifications(
   isSuperseded: () => boolean,
 ): Promise<RebuildResult> {
   const { notifier, logError } = runtime.platform;
+  const { remindersEnabled } = runtime.store.getState().preferences;
+  await notifier.dismissSuperseded().catch(logError);
   try {
     await notifier.cancelAll();
-    if (!runtime.store.getState().preferences.remindersEnabled)
-      return { reminders: [], failure: null };
+    if (!remindersEnabled) return { reminders: [], failure: null };
     if ((await notifier.getPermissionStatus()) !== 'granted')
       return { reminders: [], failure: 'permissionRevoked' };
     return { reminders: await scheduleNotifications(runtime, isSuperseded), failure: null };
   } catch (error) {
     logError(error);
     await notifier.cancelAll().catch(logError);
-    return { reminders: [], failure: 'scheduleFailed' };
+    return { reminders: [], failure: remindersEnabled ? 'scheduleFailed' : 'cancelFailed' };
   }
 }
 
@@ -77,7 +82,7 @@ export async function rebuildReminders(
     lastReminderAt: lastFireAt === undefined ? null : new Date(lastFireAt),
   });
 
-  if (failure !== null && store.getState().preferences.remindersEnabled) {
+  if (failure !== null && failure !== 'cancelFailed' && !isSuperseded()) {
     await savePreferences(runtime, { remindersEnabled: false, reminderStopReason: failure });
   }
   await runTransaction(runtime, async () => ({ reminders }));

@@ -4,7 +4,7 @@ import { calculateDailyAverage, type DaySummary } from '@/domain/daySummaries';
 import type { Patient } from '@/domain/schemas';
 import { shiftDay } from '@/domain/time';
 import type { Formatter } from '@/i18n/formatter';
-import { describeAverageBasis } from '@/i18n/phrases';
+import { describeAverageBasis } from '@/i18n/progressText';
 
 /** One patient's days up to and including today. The screen, printout and CSV all render this. */
 export interface Report {

@@ -7,7 +7,7 @@ import { UNITS, type Patient } from '@/domain/schemas';
 import { formatIsoDate, formatTimeOfDay } from '@/domain/time';
 import { convertFromMl } from '@/domain/volume';
 import type { Formatter } from '@/i18n/formatter';
-import { formatCaregiverName } from '@/i18n/phrases';
+import { formatCaregiverName } from '@/i18n/entryText';
 
 import type { Report } from './report';
 

@@ -4,7 +4,7 @@ import type { DaySummary } from '@/domain/daySummaries';
 import { addRunningTotals } from '@/domain/entries';
 import type { Entry, Patient } from '@/domain/schemas';
 import type { Formatter } from '@/i18n/formatter';
-import { formatCaregiverName } from '@/i18n/phrases';
+import { formatCaregiverName } from '@/i18n/entryText';
 import { html, type Markup } from '@/shared/print/markup';
 
 const COLUMN_WIDTH_PERCENTS = [11.5, 7, 9.5, 9.5, 12, 26, 16.5, 8];

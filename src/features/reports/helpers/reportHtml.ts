@@ -2,10 +2,10 @@ import { isSameDay } from 'date-fns/isSameDay';
 import { t } from 'i18next';
 
 import type { DaySummary } from '@/domain/daySummaries';
-import { isDeclined } from '@/domain/entries';
-import type { Progress } from '@/domain/progress';
+import { countDrinks } from '@/domain/entries';
 import type { Formatter } from '@/i18n/formatter';
-import { describeBalance, formatPercent, joinWithDots } from '@/i18n/phrases';
+import { joinWithDots } from '@/i18n/listText';
+import { describeComparison } from '@/i18n/progressText';
 import { html, type Markup } from '@/shared/print/markup';
 import { renderPrintDocument } from '@/shared/print/printDocument';
 
@@ -13,17 +13,10 @@ import { describeDayTotal, listReportFigures, type Report } from './report';
 import { renderReportChart } from './reportChartHtml';
 import { renderDayTable } from './reportDayHtml';
 
-/** A limit is compared by amount, because a total just over it still rounds to 100%. */
-function describeComparison(progress: Progress, formatter: Formatter): string | null {
-  return progress.targetType === 'goal'
-    ? formatPercent(progress.percent)
-    : describeBalance(progress, formatter);
-}
-
 function renderTotalRow(summary: DaySummary, now: Date, formatter: Formatter): Markup {
   const { day, entries, progress } = summary;
   const hasFigures = progress !== null && entries.length > 0;
-  const declinedCount = entries.filter(isDeclined).length;
+  const { drinkCount, declinedCount } = countDrinks(entries);
   return html`<tr>
     <td>
       ${formatter.formatDate(day, 'weekdayMonthDay')}
@@ -33,7 +26,7 @@ function renderTotalRow(summary: DaySummary, now: Date, formatter: Formatter): M
       ${hasFigures ? html`<strong>${describeDayTotal(summary, formatter)}</strong>` : describeDayTotal(summary, formatter)}
     </td>
     <td class="number">${hasFigures ? describeComparison(progress, formatter) : null}</td>
-    <td class="number">${hasFigures ? entries.length - declinedCount : null}</td>
+    <td class="number">${hasFigures ? drinkCount : null}</td>
     <td class="number">${hasFigures ? declinedCount : null}</td>
   </tr>`;
 }
@@ -46,8 +39,8 @@ function renderDailyTotals({ patient, days, now }: Report, formatter: Formatter)
           <th style="width: 26%">${t('entry.date')}</th>
           <th class="number">${t('report.total')}</th>
           <th class="number" style="width: 26%">${t(`report.comparison.${patient.targetType}`)}</th>
-          <th class="number">${t('handover.columns.drinks')}</th>
-          <th class="number">${t('handover.columns.declined')}</th>
+          <th class="number">${t('report.columns.drinks')}</th>
+          <th class="number">${t('report.columns.declined')}</th>
         </tr>
       </thead>
       <tbody>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { listFireMinutes } from '@/domain/reminderSchedule';
-import { formatList } from '@/i18n/phrases';
+import { formatList } from '@/i18n/listText';
 import { useFormatter, usePreferences, useStoreState } from '@/shared/hooks/useStoreState';
 import { AppText } from '@/shared/primitives/AppText';
 import { selectAreRemindersActive } from '@/shared/store/selectors';

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -25,14 +25,21 @@ import { ReminderWindowFields } from './ReminderWindowFields';
 export function ReminderSettings(): ReactElement {
   const { t } = useTranslation();
   const runtime = useRuntime();
-  const { openSystemSettings, openExactAlarmSettings, logError } = runtime.platform;
+  const { notifier, openSystemSettings, openExactAlarmSettings, logError } = runtime.platform;
   const isActive = useStoreState(selectAreRemindersActive);
   const isScheduling = useStoreState((state) => state.isSchedulingReminders);
   const failure = useStoreState(selectReminderFailure);
   const action = useAsyncAction();
   const [wasDenied, setWasDenied] = useState(false);
-  const isBlocked = wasDenied || failure === 'permissionRevoked';
-  const hasFailed = action.error !== null || failure === 'scheduleFailed';
+  const [isGranted, setIsGranted] = useState(false);
+  const foregroundCount = useStoreState((state) => state.foregroundCount);
+  const isBlocked = !isGranted && (wasDenied || failure === 'permissionRevoked');
+  const hasFailed = action.error !== null || (failure !== null && failure !== 'permissionRevoked');
+
+  // The caregiver may return from system settings with the permission granted.
+  useEffect(() => {
+    notifier.getPermissionStatus().then((status) => setIsGranted(status === 'granted'), logError);
+  }, [notifier, logError, foregroundCount]);
 
   async function setRemindersEnabled(isEnabled: boolean): Promise<void> {
     setWasDenied(false);

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { normalizeLine } from '@/domain/names';
-import { describeCaregiverNameError } from '@/i18n/phrases';
+import { describeCaregiverNameError } from '@/i18n/validationText';
 import { Sheet } from '@/shared/components/Sheet';
 import { TextField } from '@/shared/components/TextField';
 import { useSheetSession } from '@/shared/hooks/useSheetSession';
@@ -46,6 +46,7 @@ export function CaregiverNameScreen(): ReactElement {
         error={error}
         autoFocus
         selectTextOnFocus
+        clearButtonMode="while-editing"
         autoCapitalize="words"
         autoCorrect={false}
         onChangeText={setText}

@@ -10,7 +10,8 @@ import {
   UNITS,
   type Preferences,
 } from '@/domain/schemas';
-import { describeLastBackup, formatCaregiverName } from '@/i18n/phrases';
+import { describeLastBackup } from '@/i18n/backupText';
+import { formatCaregiverName } from '@/i18n/entryText';
 import { LinkRow } from '@/shared/components/LinkRow';
 import { Row } from '@/shared/components/Row';
 import { RowGroup } from '@/shared/components/RowGroup';

@@ -21,7 +21,7 @@ export function startClock(runtime: Runtime): () => void {
     void advanceClock(runtime);
   }
 
-  scheduleTick();
+  handleTick();
   const subscription = AppState.addEventListener('change', (status) => {
     if (status !== 'active') return;
     handleTick();

@@ -7,6 +7,7 @@ import { DeviceDateTimePicker } from '../DeviceDateTimePicker';
 
 // The modal library runs unmocked. Only the native view beneath it is replaced.
 jest.mock('@react-native-community/datetimepicker', () => jest.fn(() => null));
+jest.mock('react-native-safe-area-context', () => ({ useSafeAreaInsets: () => ({ bottom: 34 }) }));
 
 const PICKED_TIME = new Date('2027-01-08T09:15:00-05:00');
 

@@ -1,5 +1,5 @@
 import { createMemoryStorage } from '@dev/memoryStorage';
-import { dumpStorage } from '@tests/runtime';
+import { dumpStorage } from '@tests/storage';
 
 import { replaceInvalidValue, splitIntoBatches } from '../writes';
 

@@ -1,6 +1,6 @@
 import { createMemoryStorage } from '@dev/memoryStorage';
 import { buildEntry, buildPatient } from '@tests/factories';
-import { buildBackupBytes } from '@tests/runtime';
+import { buildBackupBytes } from '@tests/storage';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 
 import { openBackup } from '../backupReader';

@@ -1,15 +1,9 @@
+import { ignoreProgress, startRuntime } from '@dev/headlessServices';
 import { createMemoryStorage } from '@dev/memoryStorage';
 import { buildEntry, buildEntryOnDate, buildPatient, buildPatients } from '@tests/factories';
-import {
-  buildBackupBytes,
-  dumpStorage,
-  ignoreProgress,
-  readStoredEntries,
-  readStoredJson,
-  startRuntime,
-} from '@tests/runtime';
+import { buildBackupBytes, dumpStorage, readStoredEntries, readStoredJson } from '@tests/storage';
 
-import { reviseEntry } from '@/features/entries/services/entries';
+import { updateEntry } from '@/features/entries/services/entries';
 
 import { openBackup } from '../../helpers/backupReader';
 import { inspectBackup, restoreBackup } from '../restoreBackup';
@@ -106,7 +100,7 @@ it('does not overwrite a patient who was renamed since the backup', async () => 
 
 it('keeps one copy of an entry that moved to another patient since the backup', async () => {
   const { storage, runtime, runRestore } = await prepareRestore(backupData);
-  await reviseEntry(runtime, rosaEntry.id, { patientId: walter.id });
+  await updateEntry(runtime, rosaEntry.id, { patientId: walter.id });
 
   await runRestore();
 

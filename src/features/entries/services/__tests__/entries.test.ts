@@ -1,8 +1,9 @@
+import { startRuntime } from '@dev/headlessServices';
 import { createMemoryStorage } from '@dev/memoryStorage';
 import { buildEntry, buildPatient, buildTimestamp } from '@tests/factories';
-import { readStoredEntries, readStoredJson, startRuntime } from '@tests/runtime';
+import { readStoredEntries, readStoredJson } from '@tests/storage';
 
-import { recordEntry, reviseEntry } from '../entries';
+import { addEntry, updateEntry } from '../entries';
 
 const rosa = buildPatient();
 const walter = buildPatient({ name: 'Walter' });
@@ -15,7 +16,7 @@ async function startWithEntries(entries) {
 it("stores an entry under its patient's week", async () => {
   const { runtime, storage } = await startWithEntries([]);
 
-  await recordEntry(runtime, buildEntry(rosa));
+  await addEntry(runtime, buildEntry(rosa));
 
   expect(await readStoredJson(storage, `entries:${rosa.id}:2027-01-04`)).toHaveLength(1);
 });
@@ -24,7 +25,7 @@ it('keeps both of two concurrent entries', async () => {
   const { runtime, storage } = await startWithEntries([]);
 
   await Promise.all(
-    [100, 200].map((amountMl) => recordEntry(runtime, buildEntry(rosa, { amountMl }))),
+    [100, 200].map((amountMl) => addEntry(runtime, buildEntry(rosa, { amountMl }))),
   );
 
   expect(await readStoredEntries(storage)).toMatchObject([{ amountMl: 100 }, { amountMl: 200 }]);
@@ -34,7 +35,7 @@ it('stores one entry when the same id is recorded twice', async () => {
   const entry = buildEntry(rosa);
   const { runtime, storage } = await startWithEntries([entry]);
 
-  await recordEntry(runtime, entry);
+  await addEntry(runtime, entry);
 
   expect(await readStoredEntries(storage)).toHaveLength(1);
 });
@@ -42,7 +43,7 @@ it('stores one entry when the same id is recorded twice', async () => {
 it('refuses entry 1,001 in one week', async () => {
   const { runtime } = await startWithEntries(Array.from({ length: 1000 }, () => buildEntry(rosa)));
 
-  await expect(recordEntry(runtime, buildEntry(rosa))).rejects.toMatchObject({
+  await expect(addEntry(runtime, buildEntry(rosa))).rejects.toMatchObject({
     limit: 'weeklyEntryCount',
   });
 });
@@ -50,7 +51,7 @@ it('refuses entry 1,001 in one week', async () => {
 it('refuses an entry for a patient who does not exist', async () => {
   const { runtime } = await startWithEntries([]);
 
-  await expect(recordEntry(runtime, buildEntry(buildPatient()))).rejects.toThrow(
+  await expect(addEntry(runtime, buildEntry(buildPatient()))).rejects.toThrow(
     'No patient has patientId',
   );
 });
@@ -60,7 +61,7 @@ it('moves an entry to another patient and week in one write', async () => {
   const { runtime, storage } = await startWithEntries([entry]);
   const setMany = jest.spyOn(storage, 'setMany');
 
-  await reviseEntry(runtime, entry.id, {
+  await updateEntry(runtime, entry.id, {
     patientId: walter.id,
     loggedAt: buildTimestamp('09:00', '2026-12-01'),
   });

@@ -1,7 +1,8 @@
+import { startRuntime } from '@dev/headlessServices';
 import { createMemoryStorage } from '@dev/memoryStorage';
 import { buildEntry, buildEntryOnDate, buildPatient, NOW } from '@tests/factories';
 import { createFaultyStorage } from '@tests/faultyStorage';
-import { dumpStorage, readStoredEntries, startRuntime } from '@tests/runtime';
+import { dumpStorage, readStoredEntries } from '@tests/storage';
 
 import { countPatientEntries, deletePatient } from '../patients';
 

@@ -1,6 +1,7 @@
+import { startRuntime } from '@dev/headlessServices';
 import { createMemoryStorage } from '@dev/memoryStorage';
 import { buildPatient, buildPatients, buildTimestamp } from '@tests/factories';
-import { failNextWrite, readStoredJson, startRuntime, suspendMethod } from '@tests/runtime';
+import { failNextWrite, readStoredJson, suspendMethod } from '@tests/storage';
 
 import { addPatient, deletePatient, updatePatient } from '@/features/patients/services/patients';
 import { savePreferences } from '@/features/settings/services/preferences';
@@ -140,4 +141,28 @@ describe('when the second schedule call and the following write both fail', () =
   it('still reports the failure', () => {
     expect(selectReminderFailure(runtime.store.getState())).toBe('scheduleFailed');
   });
+});
+
+it('stops scheduling when a newer request supersedes the rebuild', async () => {
+  const { runtime, notifier } = await startWithPatients([rosa]);
+  const schedule = jest.spyOn(notifier, 'schedule');
+  const resumeScheduling = suspendMethod(notifier, 'schedule');
+  await startSyncAndWait(runtime);
+
+  await savePreferences(runtime, { remindersEnabled: false });
+  resumeScheduling();
+  await waitForRebuild();
+
+  expect(schedule).toHaveBeenCalledTimes(1);
+});
+
+it('reports reminders that could not be cancelled', async () => {
+  const { runtime, notifier } = await startWithPatients([rosa]);
+  await startSyncAndWait(runtime);
+  jest.spyOn(notifier, 'cancelAll').mockRejectedValue(new Error('Simulated failure'));
+
+  await savePreferences(runtime, { remindersEnabled: false });
+  await waitForRebuild();
+
+  expect(selectReminderFailure(runtime.store.getState())).toBe('cancelFailed');
 });

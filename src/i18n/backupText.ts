@@ -1,7 +1,17 @@
 import { t } from 'i18next';
 
-import type { Formatter } from '@/i18n/formatter';
-import { formatEntryCount, formatList } from '@/i18n/phrases';
+import { formatEntryCount } from './entryText';
+import type { Formatter } from './formatter';
+import { formatList } from './listText';
+
+export function describeLastBackup(
+  lastBackupAt: string | null,
+  now: Date,
+  formatter: Formatter,
+): string {
+  if (lastBackupAt === null) return t('backup.neverSaved');
+  return t('backup.lastSaved', { time: formatter.formatDayAndTime(new Date(lastBackupAt), now) });
+}
 
 /** Returns, for example, "2 patients and 140 entries", or only the entries for 0 patients. */
 export function describeRecordCounts(

@@ -1,21 +1,6 @@
-import { createHeadlessServices } from '@dev/headlessServices';
+import { ignoreProgress, startRuntime } from '@dev/headlessServices';
 
 import { buildBackupArchive } from '@/features/backup/services/saveBackup';
-import { loadInitialData } from '@/shared/store/loading';
-import { createRuntime } from '@/shared/store/runtime';
-
-export async function ignoreProgress() {}
-
-/** Starts the app's services on storage, without a user interface. */
-export async function startRuntime(storage, services = {}) {
-  const runtime = createRuntime({
-    ...createHeadlessServices(storage),
-    logError: () => {},
-    ...services,
-  });
-  await loadInitialData(runtime);
-  return runtime;
-}
 
 export async function readStoredJson(storage, key) {
   return JSON.parse(await storage.getItem(key));
