@@ -22,6 +22,8 @@ interface StatusMessageProps {
   tone?: Tone;
   /** Makes the screen reader speak the title when it appears. */
   isAnnounced?: boolean;
+  /** Takes only its own height, so that the content below stays close to it. */
+  isCompact?: boolean;
   /** What to do next. */
   children?: ReactNode;
 }
@@ -33,13 +35,14 @@ export function StatusMessage({
   glyph,
   tone = 'aqua',
   isAnnounced = false,
+  isCompact = false,
   children,
 }: StatusMessageProps): ReactElement {
   useAnnouncement(isAnnounced ? title : null);
   const { tint } = usePalette().tones[tone];
   const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, isCompact && styles.compactContainer]}>
       {glyph ? (
         <View style={[styles.circle, { backgroundColor: tint }]}>
           <Icon glyph={glyph} size={44} color={tone} />
@@ -68,6 +71,7 @@ const styles = StyleSheet.create({
     gap: SPACE.md,
     paddingVertical: SPACE.lg,
   },
+  compactContainer: { flexGrow: 0 },
   circle: {
     width: 96,
     height: 96,

@@ -63,6 +63,7 @@ export function RestoreStepBody({ step }: RestoreStepBodyProps): ReactElement {
     <>
       <StatusMessage
         isAnnounced
+        isCompact
         glyph="archive-outline"
         title={t('restore.previewTitle')}
         message={`${t('restore.previewMessage', { contents })} ${t('restore.mergeNotice')}`}

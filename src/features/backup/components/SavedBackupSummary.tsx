@@ -29,6 +29,7 @@ export function SavedBackupSummary({
     >
       <MissingWeeksBanner patients={patients} />
       <StatusMessage
+        isCompact
         isAnnounced
         glyph="checkmark"
         title={t(hasMissingWeeks ? 'backup.partialTitle' : 'backup.savedTitle')}

@@ -57,6 +57,7 @@ export function SaveBackupScreen(): ReactElement {
       footer={footer}
     >
       <StatusMessage
+        isCompact
         glyph="archive-outline"
         title={t('backup.heading')}
         message={t('backup.message')}

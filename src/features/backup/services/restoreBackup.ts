@@ -1,4 +1,4 @@
-import { getPatientPartitions } from '@/domain/partitions';
+import { getPatientPartitions, type Partition } from '@/domain/partitions';
 import type { Preferences } from '@/domain/schemas';
 import { listRequiredWeekStarts } from '@/domain/weeks';
 import { readPartitions } from '@/services/storage/reads';
@@ -52,32 +52,41 @@ function getRestoredPreferences({ preferences, createdAt }: Backup): Preferences
   };
 }
 
-/** Writes one patient in one transaction, and publishes only the weeks that views use. */
+/** Returns the written weeks that views use, and reads the required weeks that are still absent. */
+async function collectStoreUpdates(
+  { platform, store }: Runtime,
+  patientId: string,
+  writtenPartitions: Partition[],
+): Promise<Partition[]> {
+  const { partitions, now } = store.getState();
+  const loadedWeeks = getPatientPartitions(partitions, patientId);
+  const requiredWeekStarts = listRequiredWeekStarts(now);
+  const updates = writtenPartitions.filter(
+    ({ weekStart }) => weekStart in loadedWeeks || requiredWeekStarts.includes(weekStart),
+  );
+  const presentWeekStarts = [
+    ...Object.keys(loadedWeeks),
+    ...updates.map(({ weekStart }) => weekStart),
+  ];
+  const absentIds = requiredWeekStarts
+    .filter((weekStart) => !presentWeekStarts.includes(weekStart))
+    .map((weekStart) => ({ patientId, weekStart }));
+  return [...updates, ...(await readPartitions(platform.storage, absentIds))];
+}
+
+/** Writes one patient in one transaction. */
 async function commitMerge(
   runtime: Runtime,
   backup: Backup,
   { addition, patients, partitions }: PatientMerge,
 ): Promise<void> {
-  const { platform, store } = runtime;
-  const { patient } = addition;
   // There is a second batch only above 19 years of entries. Restoring again completes a failed one.
   for (const batch of splitIntoBatches(partitions)) {
-    const state = store.getState();
-    const preferences = state.patients.length === 0 ? getRestoredPreferences(backup) : undefined;
-    await writeChanges(platform.storage, { patients, preferences, partitions: batch });
-
-    const loadedWeekStarts = Object.keys(getPatientPartitions(state.partitions, patient.id));
-    const weekStarts = new Set([
-      ...loadedWeekStarts,
-      ...listRequiredWeekStarts(state.now),
-      ...listRequiredWeekStarts(new Date()),
-    ]);
-    const partitionIds = [...weekStarts].map((weekStart) => ({ patientId: patient.id, weekStart }));
-    publishChanges(runtime, {
-      patients,
-      preferences,
-      partitions: await readPartitions(platform.storage, partitionIds),
-    });
+    const isDeviceEmpty = runtime.store.getState().patients.length === 0;
+    const preferences = isDeviceEmpty ? getRestoredPreferences(backup) : undefined;
+    await writeChanges(runtime.platform.storage, { patients, preferences, partitions: batch });
+    const updates = await collectStoreUpdates(runtime, addition.patient.id, batch);
+    publishChanges(runtime, { patients, preferences, partitions: updates });
   }
 }
 

@@ -7,6 +7,7 @@ import { listPartitionIds, readPartitions, readPatients } from '@/services/stora
 import { splitIntoBatches } from '@/services/storage/writes';
 import { listRequiredPartitionIds } from '@/shared/store/loading';
 import type { Runtime } from '@/shared/store/runtime';
+import { hideToast } from '@/shared/store/toasts';
 import { commitChanges, readPreferences, runTransaction } from '@/shared/store/transactions';
 
 export function addPatient(
@@ -84,5 +85,7 @@ export async function deletePatient(runtime: Runtime, patientId: string): Promis
     // The deletion is committed, so a later failure must not be reported as a failed save.
     for (const keyBatch of keyBatches) await storage.removeMany(keyBatch).catch(logError);
   });
+  // The toast could name the patient, and offer to undo an entry that is gone.
+  hideToast(runtime);
   await notifier.dismissDelivered(patientId).catch(logError);
 }

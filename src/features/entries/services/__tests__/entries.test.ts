@@ -48,6 +48,12 @@ it('refuses entry 1,001 in one week', async () => {
   });
 });
 
+it('refuses an entry that would fail validation when it is read back', async () => {
+  const { runtime } = await startWithEntries([]);
+
+  await expect(addEntry(runtime, buildEntry(rosa, { amountMl: NaN }))).rejects.toThrow('NaN');
+});
+
 it('refuses an entry for a patient who does not exist', async () => {
   const { runtime } = await startWithEntries([]);
 

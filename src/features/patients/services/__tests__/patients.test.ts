@@ -48,6 +48,14 @@ describe('deletePatient', () => {
     expect(await readStoredEntries(storage)).toEqual([]);
   });
 
+  it('hides a pending Undo', async () => {
+    runtime.store.setState({ toast: { kind: 'success', message: '200 ml water for Rosa' } });
+
+    await deletePatient(runtime, rosa.id);
+
+    expect(runtime.store.getState().toast).toBeNull();
+  });
+
   it("dismisses the patient's delivered notifications", async () => {
     runtime.platform.notifier.delivered = [{ patientId: rosa.id }, { patientId: 'other' }];
 
